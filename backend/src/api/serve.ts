@@ -1,0 +1,53 @@
+import { type Answer, type Endpoint, ProblemAnswer, type Received } from '@chatpace/contract';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { Context } from '../core/context';
+import { authenticate, type Caller } from '../services/accounts/sessions';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    caller: Caller | null;
+  }
+}
+
+type Call<E extends Endpoint> = Received<E> & { request: FastifyRequest } & (E extends { open: true }
+    ? unknown
+    : Caller);
+type Outcome<E extends Endpoint> = Answer<E> extends Record<string, never> ? unknown : Answer<E>;
+
+/** Binds one of the contract's routes to the code that answers it. */
+export type Serve = <E extends Endpoint>(
+  endpoint: E,
+  answer: (call: Call<E>) => Outcome<E> | Promise<Outcome<E>>,
+) => void;
+
+/** An `onRequest` hook, so that a stranger is refused before their body is read. */
+export const requireCaller = (ctx: Context) => async (request: FastifyRequest) => {
+  request.caller = await authenticate(ctx, /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '');
+};
+
+export function serveOn(app: FastifyInstance, ctx: Context): Serve {
+  return (endpoint, answer) => {
+    const { method, path, summary, open, status = 200, params, query, body } = endpoint;
+    app.route({
+      method,
+      url: path,
+      schema: {
+        summary,
+        ...(open && { security: [] }),
+        ...(params && { params }),
+        ...(query && { querystring: query }),
+        ...(body && { body }),
+        response: { [status]: endpoint.answer, default: ProblemAnswer },
+      },
+      onRequest: open ? [] : [requireCaller(ctx)],
+      async handler(request, reply) {
+        const call = { ...request.caller, params: request.params, query: request.query, body: request.body, request };
+        const outcome = await answer(call as Parameters<typeof answer>[0]);
+        return reply
+          .code(status)
+          .header('cache-control', 'no-store')
+          .send(outcome ?? {});
+      },
+    });
+  };
+}

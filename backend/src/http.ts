@@ -1,0 +1,50 @@
+import { LIMITS, MINUTE_MS } from '@chatpace/contract';
+import rateLimit from '@fastify/rate-limit';
+import Fastify, { type FastifyReply, type FastifyRequest, LogController } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { notFound } from './core/refusal';
+import type { Settings } from './core/settings';
+import { toRefusal } from './core/toRefusal';
+
+function refuse(error: unknown, request: FastifyRequest, reply: FastifyReply) {
+  const { status, problem } = toRefusal(error, request.log);
+  void reply.code(status).send({ error: problem });
+}
+
+/** Fastify with our limits, logging and error answers, and no routes yet. */
+export async function createHttp(settings: Settings) {
+  const app = Fastify({
+    logger: { level: settings.LOG_LEVEL },
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: (_address, hop) => hop < settings.PROXY_HOPS,
+    bodyLimit: LIMITS.bodyBytes,
+    frameworkErrors: refuse,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(refuse);
+  app.setNotFoundHandler((request, reply) => refuse(notFound(), request, reply));
+  app.decorateRequest('caller', null);
+
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('x-content-type-options', 'nosniff');
+    done();
+  });
+  // The route's pattern is logged, and never its address, which can hold an invite code.
+  app.addHook('onResponse', (request, reply, done) => {
+    const { method, routeOptions } = request;
+    request.log.info(
+      { method, route: routeOptions.url, status: reply.statusCode, ms: Math.round(reply.elapsedTime) },
+      'answered',
+    );
+    done();
+  });
+
+  await app.register(rateLimit, {
+    hook: 'preParsing',
+    max: settings.REQUESTS_PER_MINUTE,
+    timeWindow: MINUTE_MS,
+    keyGenerator: (request) => request.caller?.userId ?? request.ip,
+  });
+  return app;
+}

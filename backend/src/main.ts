@@ -1,0 +1,30 @@
+import { diskStorage } from './core/diskStorage';
+import { readSettings, SettingError, tryingSetting } from './core/settings';
+import { smtpMailer } from './core/smtpMailer';
+import { createServer } from './server';
+
+try {
+  const settings = readSettings(process.env);
+  const server = await createServer({
+    settings,
+    clock: { now: () => new Date() },
+    mail: smtpMailer(settings),
+    storage: await tryingSetting('MEDIA_DIR', () => diskStorage(settings.MEDIA_DIR)),
+    push: null,
+  });
+  const { log, push } = server.ctx;
+  await server.work();
+  await server.listen();
+  if (!push) log.warn('push is off');
+
+  let stopping: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => {
+      stopping ??= server.stop().then(() => log.info('stopped'));
+    });
+  }
+} catch (error) {
+  if (!(error instanceof SettingError)) throw error;
+  console.error(error.message);
+  process.exit(1);
+}

@@ -1,0 +1,45 @@
+import type { FastifyInstance } from 'fastify';
+import type { Runner } from 'graphile-worker';
+import { registerApi } from './api';
+import type { Context } from './core/context';
+import type { ServerParts } from './core/parts';
+import { tryingSetting } from './core/settings';
+import { openDatabase, openPool } from './db/connect';
+import { migrate } from './db/migrate';
+import { createHttp } from './http';
+import { startWorker } from './tasks/worker';
+
+export type ChatpaceServer = Awaited<ReturnType<typeof createServer>>;
+
+/** Migrates the database and builds the server. `prepare` sees Fastify before any route is added. */
+export async function createServer(
+  parts: ServerParts,
+  prepare?: (app: FastifyInstance, ctx: Context) => Promise<void> | void,
+) {
+  const { DATABASE_URL, HOST, PORT } = parts.settings;
+  const app = await createHttp(parts.settings);
+  const pool = openPool(DATABASE_URL, (error) => app.log.warn(`a database connection ended: ${error.message}`));
+  const ctx: Context = { ...parts, db: openDatabase(pool), log: app.log };
+
+  await tryingSetting('DATABASE_URL', () => pool.query('select'));
+  await migrate(pool, app.log);
+  await prepare?.(app, ctx);
+  await registerApi(app, ctx);
+
+  let worker: Runner | undefined;
+  return {
+    app,
+    ctx,
+    pool,
+    /** Resolves to the address that it serves on. */
+    listen: () => tryingSetting('HOST or PORT', () => app.listen({ host: HOST, port: PORT })),
+    /** Starts taking background jobs, and the every-minute tick. */
+    async work() {
+      worker = await startWorker(ctx, pool);
+    },
+    async stop() {
+      await Promise.all([app.close(), worker?.stop()]);
+      await pool.end();
+    },
+  };
+}
