@@ -1,0 +1,50 @@
+import { Fragment, memo, useId } from 'react';
+import { Circle, ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
+import { interpolateColor } from 'react-native-reanimated';
+import { colourwaysOf, PAPER } from '../../../utils/raceArt/colourways';
+import { MAP, terrainOf } from '../../../utils/raceArt/terrain';
+
+interface Props {
+  raceId: string;
+  showsCourse: boolean;
+}
+
+/** Every fourth contour is heavier, as on a survey map. */
+const INDEX_EVERY = 4;
+
+export const TerrainMap = memo(function TerrainMap({ raceId, showsCourse }: Props) {
+  const clipId = useId();
+  const { levels, course, start, summit } = terrainOf(raceId);
+  const { low, high, water, line, ink, stamp } = colourwaysOf(raceId).trail;
+  return (
+    <>
+      <Defs>
+        <ClipPath id={clipId}>
+          <Rect {...MAP} />
+        </ClipPath>
+      </Defs>
+      <Rect {...MAP} fill={water} />
+      <G clipPath={`url(#${clipId})`}>
+        {levels.map((d, level) => (
+          <Fragment key={level}>
+            <Path d={d} fill={PAPER.ink} fillOpacity={0.1} transform="translate(0.9 1.5)" />
+            <Path
+              d={d}
+              fill={interpolateColor(level, [0, levels.length - 1], [low, high])}
+              stroke={line}
+              strokeOpacity={level % INDEX_EVERY ? 0.34 : 0.45}
+              strokeWidth={level % INDEX_EVERY ? 0.55 : 1.1}
+            />
+          </Fragment>
+        ))}
+      </G>
+      {showsCourse && (
+        <G stroke={stamp} strokeWidth={2} strokeLinecap="round" strokeLinejoin="round">
+          <Path d={course} fill="none" strokeDasharray="4 4.5" />
+          <Circle cx={start.x} cy={start.y} r={4} fill={high} />
+          <Path d={`M${summit.x} ${summit.y}v-18l13 4.5-13 4.5`} fill={PAPER.orange} stroke={ink} strokeWidth={1.6} />
+        </G>
+      )}
+    </>
+  );
+});
