@@ -1,4 +1,5 @@
 import { diskStorage } from './core/diskStorage';
+import { publicPageFetcher } from './core/pageFetcher';
 import { readSettings, SettingError, tryingSetting } from './core/settings';
 import { smtpMailer } from './core/smtpMailer';
 import { createServer } from './server';
@@ -8,6 +9,7 @@ try {
   const server = await createServer({
     settings,
     clock: { now: () => new Date() },
+    fetchPage: publicPageFetcher(),
     mail: smtpMailer(settings),
     storage: await tryingSetting('MEDIA_DIR', () => diskStorage(settings.MEDIA_DIR)),
     push: null,

@@ -53,6 +53,7 @@ export async function startWorld({ env = {}, parts = {}, prepare = undefined } =
   const allParts = {
     settings,
     clock,
+    fetchPage: () => Promise.reject(new Error('Tests have no web')),
     mail: smtpMailer(settings),
     storage: await diskStorage(mediaDir),
     push: { send: async (userId, title, body, data) => void pushes.push({ userId, title, body, data }) },

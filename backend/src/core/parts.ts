@@ -1,5 +1,6 @@
 import type { Readable } from 'node:stream';
 import type { FastifyBaseLogger } from 'fastify';
+import type { PageFetcher } from './pageFetcher';
 import type { PushSender } from './push';
 import type { Settings } from './settings';
 
@@ -26,6 +27,7 @@ export interface ServerParts {
   clock: Clock;
   mail: Mailer;
   storage: PhotoStorage;
+  fetchPage: PageFetcher;
   /** Null turns push off. */
   push: PushSender | null;
 }
