@@ -3,16 +3,16 @@ import { placeAt, readCoordinateText } from './coordinateText';
 
 const LONGEST_TEXT = 4000;
 const LINK =
-  /\b(?:[a-z][\w-]{1,30}:\/\/|geo:|google\.navigation:|(?:[\w-]{1,63}\.){1,4}[a-z]{2,6}[/?#])(?:, (?=-?\d)|\S)*/gi;
+  /\b(?:[a-z][\w-]{1,30}:\/\/|geo:|google\.navigation:|(?:[\w-]{1,63}\.){1,4}[a-z]{2,6}[/?#])(?:(?:,|[\d"'°][NS]) (?=-?\d)|\S)*/gi;
 const LONGITUDE_FIRST =
-  /^(?:https?:\/\/)?(?:[\w-]+\.)*(?:(?:yandex\w*|[2d]gis|urbi[\w-]*|mapy|naver|uri\.amap)[.:]|strava\.com\/heatmap)/i;
+  /^(?:https?:\/\/)?(?:[\w-]+\.)*(?:(?:yandex\w*|[2d]gis|urbi[\w-]*|mapy|mapbox|naver|uri\.amap)[.:]|strava\.com\/heatmap)/i;
 /** Baidu's coordinates are on a grid of its own, about a kilometre off. */
 const SHIFTED = /^[^?]*\bbaidu(?:\.com|map:)/i;
 
 // Parameters that hold both numbers, best first.
 const ROUTES = ['daddr', 'destination', 'to', 'finish', 'end', 'ep', 'route', 'rtp'];
 const PINS = ['whatshere[point]', 'poi[point]', 'pin', 'pt', 'marker', 'markers', 'position', 'sp', 'p', 'id'];
-const QUERIES = ['q', 'query', 'where1', 'address', 'location', 'latlng', 'params', 'cbll'];
+const QUERIES = ['q', 'query', 'where1', 'address', 'location', 'latlng', 'cbll'];
 const VIEWS = ['ll', 'coordinate', 'viewpoint', 'center', 'cp', 'map', 'm', 'c', 'near'];
 /** What stands before "lat" and "lon" where each has a parameter of its own, best first. */
 const PREFIXES = ['m', 'to', 'd', 'e', ''];
@@ -20,8 +20,10 @@ const PREFIXES = ['m', 'to', 'd', 'e', ''];
 const NUMBER = /(-?\d+(?:\.\d+)?)/.source;
 /** A pattern in which each N captures a number. */
 const shape = (pattern: RegExp) => new RegExp(pattern.source.replace(/N/g, NUMBER));
-const LEADING_PAIR = shape(/(?:^|@|loc:) *N *[,~] *N(?:$|[;/|]| *\(|,(?! ?-?\d+,\d))/);
-const DECIMAL_PAIR = /(?:^|[^\d.-]|[a-z]\.)(-?\d+\.\d+)(?:[,~_ ] *)(-?\d+\.\d+)(?![\d.°]| ?[EW]\b)/;
+/** Whole degrees count only where nothing else stands, because "12, 34, Mill Road" is an address. */
+const LONE_PAIR = shape(/(?:^|@|loc:) *N[,~]N(?:,[\d.]+z?)?(?:$|[;/|]| *\()/);
+const DECIMAL_PAIR = /(?:^|[^\d.-]|[a-z]\.)(-?\d+\.\d+)[,~ ] *(-?\d+\.\d+)(?![\d.°]| ?[EW]\b)/;
+const BING_POINT = /^(?:point|pos)\.([\d.-]+)_/;
 const GOOGLE_PIN = shape(/^.*!3dN!4dN/);
 const GOOGLE_LAST_STOP = shape(/!2m2!1dN!2dN(?!.*!1m\d)/);
 const GOOGLE_LAST_STOP_PIN = shape(/!3dN!4dN(?!.*!1m\d)/);
@@ -45,10 +47,11 @@ function unescaped(link: string) {
 }
 
 /** The two numbers in a parameter or a path segment, in the order in which they stand. */
-function pairIn(value = '') {
-  const plain = [DECIMAL_PAIR, LEADING_PAIR].find((pattern) => pattern.test(value));
+function pairIn(part = '') {
+  const value = part.replace(BING_POINT, '$1,');
+  const plain = [DECIMAL_PAIR, LONE_PAIR].find((pattern) => pattern.test(value));
   if (plain) return numbersAt(plain, value);
-  const written = readCoordinateText(value.replace(/_/g, ' '));
+  const written = readCoordinateText(value);
   return written ? [written.lat, written.lng] : [];
 }
 

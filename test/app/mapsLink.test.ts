@@ -8,6 +8,8 @@ const near = (lat, lng) => ({ lat: expect.closeTo(lat, 4), lng: expect.closeTo(l
 test.each([
   `${GOOGLE}/@-34.5725,-58.4175,15z`,
   `${GOOGLE}/place/Lago/@-34.6,-58.5,13z/data=!4m6!8m2!3d-34.61!4d-58.38!3m5!8m2!3d-34.5725!4d-58.4175!16s`,
+  `${GOOGLE}/place/12,+34,+Sarmiento/@-34.5725,-58.4175,17z`,
+  `${GOOGLE}?q=34°34'21"S 58°25'03"W`,
   `${GOOGLE}/place/-34.5725,+-58.4175/@-34.6,-58.5,13z`,
   `${GOOGLE}/place/34%C2%B034'21.0%22S+58%C2%B025'03.0%22W/@-34.6,-58.5,13z`,
   `${GOOGLE}/dir/-34.7,-58.3/-34.5725,-58.4175/@-34.6,-58.5,13z/am=t/data=!3m1!4b1`,
@@ -64,6 +66,7 @@ test.each([
   'https://maps.apple.com/?q=Lago&spn=0.0123,0.0456',
   'https://map.kakao.com/?urlX=506102&urlY=1110678',
   'https://api.map.baidu.com/marker?location=39.9169,116.4107',
+  'https://files.test/release/1.2_3.4',
   '91.2345, 12.3456',
   '34°75\'00"S 58°25\'03"W',
   'pace 5.30, 6.00 on the hills',
