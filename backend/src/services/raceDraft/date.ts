@@ -4,19 +4,24 @@ import { format, parseISO, subWeeks } from 'date-fns';
 import { FIGURE } from './distance';
 import { anyOf, MONTH, RACE_WORD, WEEKDAY } from './words';
 
-const LANGUAGES = [chrono.en, chrono.es, chrono.de, chrono.fr, chrono.pt, chrono.it, chrono.nl, chrono.ja];
-const NEAR_DAY = anyOf(
-  `${WEEKDAY.source} (?:this|next|last|on)_(?:sat|sun) today tonight tomorrow yesterday this_morning`,
-);
-const DEADLINE = anyOf(`clos(?:es?|ing) opens deadline early.?bird pick.?up collection expo updated posted published`);
-const PAPERWORK = anyOf(
-  `registrations? entries lottery ballot prices? inscri\\w+ (?:by|before|after|until|till|since|ends)(?=_?$)`,
-);
+const LANGUAGES = [
+  chrono.en.casual,
+  ...[chrono.es, chrono.de, chrono.fr, chrono.pt, chrono.ja].map(({ strict }) => strict),
+];
+const NEAR_DAY = anyOf`${WEEKDAY.source} (?:this|next|last|on)_(?:sat|sun) this_morning`;
+const FAR_DAY = anyOf`${MONTH.source} weeks? months? year the_\d\d?(?:st|nd|rd|th)(?!_annual) \d\d?/\d\d?(?!_mara)
+  \d+\.\d+\.\d+`;
+const DEADLINE = anyOf`clos(?:es?|ing) opens deadline early.?bird pick.?up collection expo updated posted published`;
+const PAPERWORK = anyOf`registrations? entries lottery ballot prices? inscri\w+
+  (?:by|before|after|until|till|since|ends)(?=_?$)`;
 
 const ANNOUNCED = /\b(?:(?:race|event) da(?:y|te)|held on|takes? place on)(?: is)?\W{1,3}$/i;
 
 const dayOf = (date: Date) => format(date, 'yyyy-MM-dd');
 export const yearIn = (text: string) => /\b20\d\d\b(?! ?(?:m|ft)\b)/.exec(text)?.[0];
+
+/** "May 10k" is no date. Every other character keeps its position. */
+const withoutDistances = (text: string) => text.replace(FIGURE, (figure) => '|'.repeat(figure.length));
 
 /** 3/4/2027 is in March for some, and in April for others. */
 function readsTwoWays(written: string) {
@@ -26,12 +31,7 @@ function readsTwoWays(written: string) {
 
 /** Where a text names a day and a month, in the first language in which it does. */
 export function writtenDates(text: string, today: string) {
-  // "May 10k" is no date. Korean dates are built like Japanese ones. Both changes keep every position.
-  const plain = text
-    .replace(FIGURE, (figure) => '|'.repeat(figure.length))
-    .replace(/(?:(\d{4})년 ?)?(\d\d?)월 ?(\d\d?)일/g, (all, year, month, day) =>
-      `${year ? `${year}年` : ''}${month}月${day}日`.padEnd(all.length),
-    );
+  const plain = withoutDistances(text);
   for (const language of LANGUAGES) {
     const dates = language
       .parse(plain, parseISO(today))
@@ -77,9 +77,9 @@ export function raceDateIn(text: string, { today, year, past }: DateHints) {
 
 /** The day meant by "this Sunday" or "yesterday". "A Sunday in May" means none. */
 export function nearDayIn(text: string, { today, past }: DateHints) {
-  if (MONTH.test(text)) return null;
+  if (FAR_DAY.test(text)) return null;
   const date = chrono
-    .parse(text.replace(FIGURE, '|'), parseISO(today), { forwardDate: !past })
+    .parse(withoutDistances(text), parseISO(today), { forwardDate: !past })
     .find((found) => NEAR_DAY.test(found.text) && !isDecoy(text.slice(0, found.index)))
     ?.date();
   if (!date) return null;

@@ -1,4 +1,4 @@
-import type { RaceDraft } from '@chatpace/contract';
+import { DAY_MS, type RaceDraft } from '@chatpace/contract';
 import { raceDateIn, yearIn } from './date';
 import { impliedDistance, MARATHON_KM, statedDistances } from './distance';
 import { eventsIn } from './eventData';
@@ -7,11 +7,9 @@ import { placeOnPage } from './location';
 import { pageParts } from './pageParts';
 import { anyOf, isParticular, labelled, NAME_WORD, RACE_WORD } from './words';
 
-const SPORT = anyOf(
-  `run runners? running riders? cycl\\w+ \\w*marat[hoó]\\S+ parkrun \\w+athlon \\w*lauf trail \\d+_?km?`,
-);
+const SPORT = anyOf`run runners? running riders? cycl\w+ \w*marat[hoó]\S+ parkrun \w+athlon \w*lauf trail \d+_?km?`;
 /** Races that have a lap but no distance. */
-const OPEN_ENDED = anyOf('backyard_ultra last_\\w+_standing \\d+.hour_(?:race|run|ultra)');
+const OPEN_ENDED = anyOf`backyard_ultra last_\w+_standing \d+.hour_(?:race|run|ultra)`;
 const SITE_WORDS = /^(?:home(?: ?page)?$|welcome(?: to(?: the)?|!?$)|(?:the )?official (?:web)?site(?: of(?: the)?)?)/i;
 
 /** Titles join a name to slogans and menu words. The name is the first part that sounds like a race. */
@@ -46,7 +44,10 @@ export function draftFromPage(html: string, today: string): RaceDraft | null {
   const shown = raceDateIn(labelled(text, 'date|when|day'), hints) ?? raceDateIn(text, hints);
   // Organisers update what visitors see, and forget the metadata of an earlier year.
   const stale = declared && shown && declared < today && declared.slice(0, 4) < shown.slice(0, 4);
-  const date = stale ? shown : (declared ?? shown);
+  // A start time in UTC can fall on the day before or after the local one.
+  const shifted =
+    shown && event?.startDate.endsWith('Z') && Math.abs(Date.parse(declared ?? '') - Date.parse(shown)) === DAY_MS;
+  const date = stale || shifted ? shown : (declared ?? shown);
 
   const distanceKm = OPEN_ENDED.test(about + text.slice(0, 500))
     ? null
@@ -55,5 +56,6 @@ export function draftFromPage(html: string, today: string): RaceDraft | null {
   if (!distanceKm && !RACE_WORD.test(everything)) return null;
 
   const location = event?.location ? placeOnPage('', event.location) || event.location : placeOnPage(about, text);
-  return { name, kind: kindOfRace(about, distanceKm, text), date, location, distanceKm, details };
+  const current = stale ? name.replace(declared.slice(0, 4), '').trim() : name;
+  return { name: current, kind: kindOfRace(about, distanceKm, text), date, location, distanceKm, details };
 }

@@ -1,4 +1,4 @@
-import { FILLER, isParticular, labelled, MONTH, PLACE, RACE_WORD, WEEKDAY } from './words';
+import { FILLER, isParticular, labelled, MONTH, PLACE, RACE_WORD, VENUE, WEEKDAY } from './words';
 
 const STATE_CODES =
   'A[BKLRZ]|BC|C[AOT]|D[CE]|FL|GA|HI|I[ADLN]|K[SY]|LA|M[ABDEINOST]|N[BCDEHJMSVY]|O[HKNR]|PA|QC|RI|S[CDK]|T[NX]|UT|V[AT]|W[AIVY]|NSW|VIC|QLD|UK';
@@ -10,14 +10,14 @@ Alberta|British Columbia|Ontario|Quebec|England|Scotland|Wales`.replaceAll('\n',
 
 const countryNames = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
 const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
-const COUNTRIES = LETTERS.flatMap((first) => LETTERS.flatMap((second) => countryNames.of(first + second) ?? []));
+const NATIONS = LETTERS.flatMap((first) => LETTERS.flatMap((second) => countryNames.of(first + second) ?? []));
 
 const around = (before: string, after = '') => new RegExp(`${before}(${PLACE})${after}`, 'gmu');
-const BEFORE_REGION = around('', `(?:,? (?:${STATE_CODES})|, (?:${STATES}|${COUNTRIES.join('|')}))\\b`);
+const BEFORE_REGION = around('', `(?:,? (?:${STATE_CODES})|, (?:${STATES}|${NATIONS.join('|')}))\\b`);
 const BEFORE_POSTCODE = around('', ',?\\s[A-Z]{1,2}\\d\\w? \\d[A-Z]{2}\\b');
-const AFTER_IN = around('\\b(?:[Ii]n|en|near|out of|around|through) (?:the |downtown |central )?');
+const AFTER_IN = around('\\b(?:[Ii]n|en|near|out of|around|through|downtown) (?:the |downtown |central )?');
 const AFTER_AT = around('(?:\\b(?:at|from) (?:the )?|@ ?)');
-const AFTER_VENUE = around('\\b(?:Park|Stadium|Hall|School|Square|Cent(?:er|re)|Ground|Beach), ');
+const AFTER_VENUE = around(`${VENUE.source}, `);
 const IN_A_ROW = around('\\bof ', `, ${PLACE}`);
 const ALONE = around('(?<=(?:^|[,|(•·]| -) {0,2})', ' ?(?=$|[,|).•·]|- )');
 const LOWER_CASE = /(?:\bin|\|) ([\p{L}-]{3,30}(?: [\p{L}-]{3,30})??)(?= ?(?:$|[,.!|])| (?:on|this|next)\b)/gmu;

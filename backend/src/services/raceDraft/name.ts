@@ -1,9 +1,9 @@
-import { anyOf, FILLER, isParticular, isWhole, MONTH, NAME_WORD, WEEKDAY } from './words';
+import { anyOf, FILLER, isParticular, isWhole, MONTH, NAME_WORD, VENUE, WEEKDAY } from './words';
 
 const CLAUSE_END = /[^\p{L}\p{M}\d '&/.,-]|(?<!\b(?:St|Mt|Ft|Dr|[A-Z]))[.,](?!\d)|,(?!\d)| [/-] /u;
 /** Small words inside a name, as in "Race to the Stones". */
-const JOINER = anyOf('of the to for and de du des del la di van n');
-const SURFACE = anyOf('road mountain hill fun night');
+const JOINER = anyOf`of the to for and de du des del la di van n`;
+const SURFACE = anyOf`road mountain hill fun night`;
 
 const isCapital = (word = '') => /^(?:[\p{Lu}\p{Lo}\d&]|'n|[dl]'\p{Lu})/u.test(word);
 const isNameWord = (word = '') => isWhole(NAME_WORD, word) || isWhole(SURFACE, word);
@@ -36,10 +36,10 @@ function isInTitle(word: string, at: number, words: string[]) {
   return isCapital(word) || (isNameWord(word) && (isCapital(words[at - 1]) || isNameWord(words[at - 1])));
 }
 
-/** The race's name in a sentence: best a title with a word like "Half" in it, then the same in lower case, then any title. */
+/** Best a title with a word like "Half" in it, then the same in lower case, then any title that is no place. */
 export function raceNameIn(text: string) {
   const titles = phrases(text, isInTitle);
-  const other = titles.find(({ after }) => !/^(?:in|near|with|from|of)$/i.test(after));
+  const other = titles.find(({ after, name }) => !/^(?:in|near|with|from|of)$/i.test(after) && !VENUE.test(name));
   const lowerCase = phrases(text, (word) => !isFiller(word))
     .filter(({ after }) => !/^(?:an?|my)$/i.test(after))
     .map(({ name }) => name.split(' '))
