@@ -34,6 +34,7 @@ export async function up(db: Kysely<unknown>) {
       crew_id uuid not null references crews on delete cascade,
       user_id uuid not null references users on delete cascade,
       barred boolean not null,
+      left_at timestamptz not null,
       primary key (crew_id, user_id)
     );
     create index on former_members (user_id);

@@ -11,7 +11,8 @@ export async function up(db: Kysely<unknown>) {
       location text not null,
       distance_km numeric check (distance_km > 0),
       source_url text,
-      details text not null
+      details text not null,
+      stamp_announced boolean not null default false
     );
     create index on races (owner_id);
 

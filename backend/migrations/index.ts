@@ -6,6 +6,7 @@ import * as runs from './0004_runs';
 import * as races from './0005_races';
 import * as chat from './0006_chat';
 import * as notifications from './0007_notifications';
+import * as people from './0008_people';
 
 /** Applied in the order of their names. A released migration is never changed: add another. */
 export const migrations: Record<string, Migration> = {
@@ -16,4 +17,5 @@ export const migrations: Record<string, Migration> = {
   '0005_races': races,
   '0006_chat': chat,
   '0007_notifications': notifications,
+  '0008_people': people,
 };

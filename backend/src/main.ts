@@ -17,7 +17,7 @@ try {
   const { log, push } = server.ctx;
   await server.work();
   await server.listen();
-  if (!push) log.warn('push is off');
+  if (!push) log.warn('push is off: PUSH_SENDER_MODULE is not set');
 
   let stopping: Promise<void> | undefined;
   for (const signal of ['SIGINT', 'SIGTERM']) {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoints } from './endpoint';
-import { ById, Id } from './fields';
+import { ById, Id, Instant } from './fields';
 import { Message } from './messages';
 
 export const ConversationType = z.enum(['crew', 'runThread', 'dm']);
@@ -22,12 +22,19 @@ export const Conversation = z.object({
 });
 export type Conversation = z.infer<typeof Conversation>;
 
-/** Messages in `seq` order. Every change up to `rev` is in them. */
-export const MessagePage = z.object({ messages: z.array(Message), rev: z.int(), hasOlder: z.boolean() });
+/** Messages in `seq` order, with every change up to `rev`. Those before `visibleFrom` are hidden from this reader. */
+const Messages = z.object({
+  messages: z.array(Message),
+  rev: z.int(),
+  crewId: Id.nullable(),
+  visibleFrom: Instant.nullable(),
+});
+
+export const MessagePage = Messages.extend({ hasOlder: z.boolean() });
 export type MessagePage = z.infer<typeof MessagePage>;
 
 /** Every message changed above the cursor, up to `rev`. With `tooFar` it holds none: start from the newest page. */
-export const CatchUp = z.object({ messages: z.array(Message), rev: z.int(), tooFar: z.boolean() });
+export const CatchUp = Messages.extend({ tooFar: z.boolean() });
 export type CatchUp = z.infer<typeof CatchUp>;
 
 const Counter = z.coerce.number<number>().pipe(z.int32().min(0));

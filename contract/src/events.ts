@@ -54,7 +54,7 @@ export const ServerEvent = z.discriminatedUnion('type', [
   frame('crew.changed', { crewId: Id }),
   /** The user is no longer in it. */
   frame('crew.gone', { crewId: Id }),
-  /** It is new, became writable or read-only, or many of its messages changed at once. */
+  /** Direct messages became writable or read-only. */
   frame('conversation.changed', { conversationId: Id }),
   /** Their account was deleted. */
   frame('person.gone', { userId: Id }),

@@ -20,6 +20,7 @@ export const PROBLEMS = {
   run_cancelled: [409, 'This run was cancelled.'],
   details_full: [409, 'The run’s details are full.'],
   message_deleted: [409, 'That message was deleted.'],
+  too_many_reactions: [409, 'That’s as many reactions as one message takes.'],
   transfer_first: [409, 'Make someone else the crew’s owner first.'],
   too_large: [413, 'That’s too large to send.'],
   unreadable_race: [422, "Couldn't read that race; fill it in yourself"],

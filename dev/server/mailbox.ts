@@ -20,7 +20,7 @@ export async function openMailbox() {
     disableReverseLookup: true,
     closeTimeout: 100,
     onData(stream, { envelope }, done) {
-      simpleParser(stream).then(({ subject = '', text = '', html }) => {
+      simpleParser(stream).then(({ subject = '', text = '', html = false }) => {
         mails.push(...envelope.rcptTo.map(({ address }) => ({ to: address, subject, text, html })));
         done();
       }, done);

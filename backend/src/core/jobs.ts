@@ -10,11 +10,15 @@ export interface Job<Payload> {
   run(ctx: Context, payload: Payload): Promise<void>;
 }
 
-/** Inside a transaction, the job exists only if that commits. */
-export async function queueJob<Payload>({ db }: Context, job: Job<Payload>, payload: Payload) {
-  await sql`select from graphile_worker.add_job(${job.name}, ${JSON.stringify(payload)}::json, max_attempts => ${job.maxAttempts})`.execute(
-    db,
-  );
+/** Queues the job once for each payload. Inside a transaction, they exist only if that commits. */
+export async function queueJobs<Payload>({ db }: Context, job: Job<Payload>, payloads: Payload[], delayMs = 0) {
+  if (payloads.length === 0) return;
+  await sql`
+    select graphile_worker.add_job(
+      ${job.name}, payload, max_attempts => ${job.maxAttempts}, run_at => now() + ${delayMs} * interval '1 ms'
+    )
+    from json_array_elements(${JSON.stringify(payloads)}) as payload
+  `.execute(db);
 }
 
 const LEVELS = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' } as const;

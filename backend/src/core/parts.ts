@@ -28,6 +28,6 @@ export interface ServerParts {
   mail: Mailer;
   storage: PhotoStorage;
   fetchPage: PageFetcher;
-  /** Null turns push off. */
+  /** With none here and none named by `PUSH_SENDER_MODULE`, push is off. */
   push: PushSender | null;
 }

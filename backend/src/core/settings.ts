@@ -1,3 +1,4 @@
+import { DEFAULT_APP_ID } from '@chatpace/contract';
 import { z } from 'zod';
 
 const address = (protocol: RegExp, example: string) => z.url({ protocol, error: `must be an address like ${example}` });
@@ -21,10 +22,35 @@ const SettingsShape = z.object({
     .default('info'),
   PROXY_HOPS: z.coerce.number('must be a whole number').int().min(0).default(0),
   REQUESTS_PER_MINUTE: count(1200),
+  FRAMES_PER_MINUTE: count(600),
   SIGN_INS_PER_HOUR: count(600),
+  PUSH_SENDER_MODULE: z.string().optional(),
+  SUPPORT_EMAIL: z.email('must be an email address').optional(),
+  APP_ID: z
+    .string()
+    .regex(/^[a-z]\w*(\.[a-z]\w*)+$/i, 'must be an id like com.example.chatpace')
+    .default(DEFAULT_APP_ID),
+  APP_STORE_URL: address(/^https?$/, 'https://apps.apple.com/app/id123456789').optional(),
+  PLAY_STORE_URL: address(/^https?$/, 'https://play.google.com/store/apps/details?id=app.chatpace').optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/, 'must be 10 capitals and digits')
+    .optional(),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .transform((list) => list.toUpperCase().split(/\s*,\s*/))
+    .pipe(
+      z.array(
+        z.string().regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/, 'must be fingerprints like AB:CD:…, with commas between'),
+      ),
+    )
+    .optional(),
 });
 
 export type Settings = z.infer<typeof SettingsShape>;
+
+export const supportAddress = ({ SUPPORT_EMAIL, MAIL_FROM }: Settings) =>
+  SUPPORT_EMAIL ?? MAIL_FROM.replace(/^.*<|>$/g, '');
 
 /** A setting that is missing or wrong. Its message is one line that names the setting. */
 export class SettingError extends Error {

@@ -14,5 +14,5 @@ export interface CrewTables {
     createdAt: Date;
   };
   memberships: { crewId: string; userId: string; visibleFrom: Date | null; joinedAt: Date };
-  formerMembers: { crewId: string; userId: string; barred: boolean };
+  formerMembers: { crewId: string; userId: string; barred: boolean; leftAt: Date };
 }

@@ -11,6 +11,7 @@ export interface RaceTables {
     distanceKm: number | null;
     sourceUrl: string | null;
     details: string;
+    stampAnnounced: boolean;
   };
   raceParticipants: { raceId: string; userId: string; status: RaceStatus; finishSeconds: number | null };
   raceShares: { raceId: string; crewId: string };

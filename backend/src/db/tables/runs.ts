@@ -1,21 +1,31 @@
-import type { Activity, RsvpStatus, RunState } from '@chatpace/contract';
+import type { RsvpStatus, Run, RunState } from '@chatpace/contract';
 import type { Generated } from 'kysely';
 
+export type RunTemplate = Pick<Run, 'title' | 'activity' | 'spotId' | 'distanceKm' | 'paceNote' | 'details'>;
+
 export interface RunTables {
-  runs: {
+  runSeries: {
+    id: string;
+    crewId: string;
+    createdBy: string;
+    template: RunTemplate;
+    anchorAt: Date;
+    anchorWeek: number;
+    nextWeek: number;
+    ended: Generated<boolean>;
+  };
+  runs: RunTemplate & {
     id: string;
     crewId: string;
     seriesId: string | null;
-    title: string;
-    activity: Activity;
+    seriesWeek: Generated<number>;
+    cardPosted: Generated<boolean>;
     startsAt: Date;
-    spotId: string | null;
-    distanceKm: number | null;
-    paceNote: string;
-    details: string;
     createdBy: string;
     state: Generated<RunState>;
     cancelReason: string | null;
+    cancelledAt: Date | null;
   };
   rsvps: { runId: string; userId: string; status: RsvpStatus; updatedAt: Date };
+  addedDetails: { runId: string; messageId: string };
 }

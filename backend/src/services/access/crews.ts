@@ -25,7 +25,13 @@ export function requireMember({ db }: Context, userId: string, crewId: string): 
     .executeTakeFirstOrThrow(notFound);
 }
 
+/** Makes changes to a crew's owner, members and settings take turns. */
+export async function lockCrew({ db }: Context, crewId: string) {
+  await db.selectFrom('crews').select('id').where('id', '=', crewId).forNoKeyUpdate().execute();
+}
+
 export async function requireOwner(ctx: Context, userId: string, crewId: string) {
+  if (ctx.db.isTransaction) await lockCrew(ctx, crewId);
   const standing = await requireMember(ctx, userId, crewId);
   if (standing.ownerId !== userId) throw new Refusal('not_allowed');
   return standing;

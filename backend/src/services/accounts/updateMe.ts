@@ -1,0 +1,42 @@
+import type { MeChanges } from '@chatpace/contract';
+import { atomically, type Context } from '../../core/context';
+import { queueJobs } from '../../core/jobs';
+import { notFound } from '../../core/refusal';
+import { idsOfThoseWhoKnow } from '../access/people';
+import { requireUploader } from '../access/photos';
+import { announce } from '../announce';
+import { planReminders } from '../notifications/planReminders';
+import { toPerson } from '../people/readPeople';
+import { erasePhotoJob } from '../photos/releasePhotos';
+import { reviewStamps } from '../races/stamps';
+import { toMe } from './readMe';
+
+export function updateMe(outer: Context, userId: string, changes: MeChanges) {
+  return atomically(outer, async (ctx) => {
+    const before = await ctx.db
+      .selectFrom('users')
+      .selectAll()
+      .where('id', '=', userId)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(notFound);
+    if (changes.avatarId) await requireUploader(ctx, userId, changes.avatarId);
+    const user = await ctx.db
+      .updateTable('users')
+      .set({ ...changes, id: userId })
+      .where('id', '=', userId)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+
+    if (user.timeZone !== before.timeZone) {
+      await planReminders(ctx, { userId });
+      await reviewStamps(ctx, userId);
+    }
+    const newAvatar = user.avatarId !== before.avatarId;
+    if (newAvatar && before.avatarId) await queueJobs(ctx, erasePhotoJob, [{ photoId: before.avatarId }]);
+    if (newAvatar || user.displayName !== before.displayName) {
+      await announce(ctx, await idsOfThoseWhoKnow(ctx, userId), { type: 'person.changed', person: toPerson(user) });
+    }
+    await announce(ctx, [userId], { type: 'me.changed' });
+    return toMe(user);
+  });
+}
