@@ -14,6 +14,7 @@ import { workerOptions } from '../../backend/src/tasks/worker';
 import { openMailbox } from '../../dev/server/mailbox';
 import { createScratchDatabase } from '../../dev/server/postgres';
 import { callerOf } from './caller';
+import { openSocket } from './rawSocket';
 
 /** Runs at the real pace, from wherever a test puts it. */
 function movableClock() {
@@ -91,7 +92,19 @@ export async function startWorld({ env = {}, parts = {}, prepare = undefined } =
     async person(displayName, { timeZone = 'UTC', units = 'km', email = `${randomUUID()}@chatpace.test` } = {}) {
       const { token, user } = await startSession(server.ctx, { email, timeZone, units });
       await server.ctx.db.updateTable('users').set({ displayName }).where('id', '=', user.id).execute();
-      return { id: user.id, email, displayName, token, user: { ...user, displayName }, ...callerOf(url, token) };
+      let socket;
+      const connect = (serverUrl = url) => openSocket(serverUrl, token);
+      const say = async (...message) => (await (socket ??= connect())).say(...message);
+      return {
+        id: user.id,
+        email,
+        displayName,
+        token,
+        user: { ...user, displayName },
+        connect,
+        say,
+        ...callerOf(url, token),
+      };
     },
     /** A crew, as its owner sees it, that the members joined by invite. */
     async crew(owner, members = [], fields = {}) {
