@@ -1,12 +1,13 @@
+import { lightPalette } from '../../theme/palettes';
 import { pickFor } from '../seedOf';
 
 // The cards are paper objects, so none of this follows the theme.
 
 export const PAPER = {
-  white: '#FFFFFF',
+  white: lightPalette.white,
   cream: '#FFFBF0',
-  ink: '#111111',
-  orange: '#FF7A33',
+  ink: lightPalette.ink,
+  orange: lightPalette.accent,
   edge: 'rgba(17, 17, 17, 0.16)',
 };
 
@@ -75,7 +76,7 @@ export const POSTCARDS = [
 ] satisfies Several;
 
 export const BIBS = [
-  { band: '#1B3A8F', trim: '#FF7A33', stamp: RED_INK },
+  { band: '#1B3A8F', trim: PAPER.orange, stamp: RED_INK },
   { band: '#C2202F', trim: '#FFB703', stamp: BLUE_INK },
   { band: '#0B6650', trim: '#A8D843', stamp: RED_INK },
   { band: '#5527A0', trim: '#FF7EB6', stamp: RED_INK },

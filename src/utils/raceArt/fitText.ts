@@ -13,7 +13,7 @@ const WORD = /[^ \u3040-\u9FFF-]*[\u3040-\u9FFF-]? ?/g;
 
 /** SVG text can't be measured before it is drawn. These widths, in ems, allow for the widest heavy system fonts. */
 const WIDTHS: [RegExp, number][] = [
-  [/^[\u2190-\u2BFF\u{1F000}-\u{1FFFF}]|\uFE0F/u, 1.4],
+  [/^[ÆŒЖШЩЫЮ\u2190-\u2BFF\u{1F000}-\u{1FFFF}]|\uFE0F/u, 1.4],
   [/^ /, 0.28],
   [/^[ijl.,:;'’!|]/, 0.36],
   [/^[frtI()/-]/, 0.48],

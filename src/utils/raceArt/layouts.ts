@@ -35,9 +35,9 @@ export const layouts = {
   },
   local5k: {
     height: 156,
-    name: box(16, 34, 182, 70),
-    date: box(16, 112, 182, 17),
-    place: box(16, 129, 182, 16),
+    name: box(16, 33, 182, 70),
+    date: box(16, 114, 182, 17),
+    place: box(16, 131, 182, 16),
     stamp: stampAt(210, 28),
   },
 } satisfies Record<RaceKind, { height: number } & Record<'name' | 'date' | 'place' | 'stamp', Box>>;

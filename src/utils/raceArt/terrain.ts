@@ -1,6 +1,6 @@
 import { contours } from 'd3-contour';
 import { createNoise2D } from 'simplex-noise';
-import { box } from './layouts';
+import { box, layouts } from './layouts';
 import { randomFor } from './randomFor';
 
 /** The part of a postcard that the land fills. */
@@ -46,7 +46,7 @@ function survey(raceId: string) {
     const [x, y] = [(at % COLUMNS) * CELL, Math.floor(at / COLUMNS) * CELL];
     const mountain = 1 / (1 + ((x - summit.x) ** 2 + (y - summit.y) ** 2) / 2600);
     const hills =
-      noise(x / 170 + 0.3, y / 170 + 0.6) + 0.3 * noise(x / 68 + 9, y / 68) + 0.06 * noise(x / 30, y / 30 + 9);
+      noise(x / 170 + 0.3, y / 170 + 0.6) + 0.3 * noise(x / 68 + 9, y / 68) + 0.05 * noise(x / 40, y / 40 + 9);
     return 2 * mountain + hills * (1 - mountain ** 3);
   });
   const [lowest, highest] = [Math.min(...heights), Math.max(...heights)];
@@ -63,6 +63,8 @@ function survey(raceId: string) {
     /** Path data for the land above each level, from the shore up. */
     levels: bands.map(({ coordinates }) => coordinates.flat().map(loop).join('')),
     course: curve([start, start, ...bends, summit, summit]),
+    /** The course as far as the stamp. */
+    approach: curve([start, start, ...bends.filter(({ x }) => x < layouts.trail.stamp.x + CELL)]),
     start,
     summit,
   };

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Path, Rect } from 'react-native-svg';
-import { inUnits } from '../../../utils/distance';
+import { distanceLabel } from '../../../utils/distance';
 import { colourwaysOf, PAPER } from '../../../utils/raceArt/colourways';
 import { box, CARD_WIDTH, layouts } from '../../../utils/raceArt/layouts';
 import { circle, repeated } from '../../../utils/raceArt/shapes';
@@ -10,7 +10,7 @@ import { Lettering } from './Lettering';
 export function Bib({ raceId, name, day, place, distanceKm, units, stamped }: PaperCardProps) {
   const { t } = useTranslation();
   const { band, trim } = colourwaysOf(raceId).road;
-  const count = distanceKm && inUnits(distanceKm, units, distanceKm < 1 ? 2 : 1);
+  const count = distanceKm && parseFloat(distanceLabel(distanceKm, units));
   const [figure, unit] = count
     ? [String(count), t(`raceArt.${units}`, { count })]
     : [t('raceArt.go'), t('raceArt.road')];

@@ -55,6 +55,6 @@ const FACES = {
   plain: { fontFamily: SANS, fontWeight: '600', tracking: 0 },
   heavy: { fontFamily: SANS, fontWeight: '800', tracking: 0 },
   spaced: { fontFamily: SANS, fontWeight: '800', tracking: 0.12 },
-  black: { fontFamily: SANS, fontWeight: '900', tracking: -0.03 },
+  black: { fontFamily: SANS, fontWeight: '900', tracking: -0.02 },
   script: { fontFamily: SERIF, fontWeight: '700', fontStyle: 'italic', tracking: 0 },
 } as const;

@@ -14,7 +14,7 @@ export function Postcard({ raceId, name, day, place, distanceKm, units, stamped 
   return (
     <>
       <Rect {...SHEET} rx={5} fill={PAPER.cream} stroke={PAPER.edge} />
-      <TerrainMap raceId={raceId} showsCourse={!stamped} />
+      <TerrainMap raceId={raceId} stamped={stamped} />
       <Postage raceId={raceId} value={distanceKm ? distanceLabel(distanceKm, units) : t('raceArt.trail')} />
       <Lettering text={t('raceArt.greeting').toUpperCase()} box={GREETING} size={12} face="spaced" fill={ink} />
       <Lettering text={name} box={layout.name} size={36} face="script" alignY="start" fill={ink} />

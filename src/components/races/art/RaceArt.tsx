@@ -57,7 +57,13 @@ export const RaceArt = memo(function RaceArt({ race, units, stamp }: Props) {
       aria-label={facts.filter(Boolean).join(', ')}
       style={{ width: '100%', aspectRatio: CARD_WIDTH / height }}
     >
-      <Svg width="100%" height="100%" viewBox={`0 0 ${CARD_WIDTH} ${height}`} style={StyleSheet.absoluteFill}>
+      <Svg
+        aria-hidden
+        width="100%"
+        height="100%"
+        viewBox={`0 0 ${CARD_WIDTH} ${height}`}
+        style={StyleSheet.absoluteFill}
+      >
         <Paper
           raceId={id}
           name={name}

@@ -20,7 +20,7 @@ export const StampInk = memo(function StampInk({ raceId, date, finishSeconds, in
   const maskId = useId();
   const arcId = useId();
   return (
-    <Svg width="100%" height="100%" viewBox={`0 0 ${STAMP_SIDE} ${STAMP_SIDE}`}>
+    <Svg aria-hidden width="100%" height="100%" viewBox={`0 0 ${STAMP_SIDE} ${STAMP_SIDE}`}>
       <Defs>
         <Path id={arcId} d="M21 54a33 33 0 0 1 66 0" />
         <Mask id={maskId} maskUnits="userSpaceOnUse" {...WHOLE}>
@@ -34,7 +34,8 @@ export const StampInk = memo(function StampInk({ raceId, date, finishSeconds, in
             fill="black"
           />
           <G fill="none" stroke="black" strokeLinecap="round">
-            <Path d={flecks(`${raceId} grain`, 220, STAMP_SIDE, 0.8)} strokeWidth={0.7} strokeOpacity={0.75} />
+            <Path d={flecks(`${raceId} grain`, 300, STAMP_SIDE, 0.8)} strokeWidth={0.7} strokeOpacity={0.75} />
+            <Path d={flecks(`${raceId} blots`, 16, STAMP_SIDE, 16)} strokeWidth={11} strokeOpacity={0.08} />
             <Path d={flecks(`${raceId} chips`, 36, STAMP_SIDE, 1.2)} strokeWidth={1.4} strokeOpacity={0.6} />
             <Path d={flecks(`${raceId} scuffs`, 28, STAMP_SIDE, 14)} strokeWidth={0.4} strokeOpacity={0.45} />
           </G>
@@ -44,7 +45,7 @@ export const StampInk = memo(function StampInk({ raceId, date, finishSeconds, in
         <Path d={RINGS + star(54, 34) + (finishSeconds ? '' : STARS)} fillRule="evenodd" fill={ink} />
         <Rect {...BANNER} rx={3} fill={ink} />
         {date && (
-          <Text fontFamily={SANS} fontWeight="800" fontSize={11} textAnchor="middle" fill={ink}>
+          <Text fontFamily={SANS} fontWeight="800" fontSize={11} letterSpacing={0.3} textAnchor="middle" fill={ink}>
             <TextPath href={`#${arcId}`} startOffset="50%">
               {printDay(date, 'd MMM yyyy').toUpperCase()}
             </TextPath>

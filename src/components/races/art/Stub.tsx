@@ -39,7 +39,7 @@ const tear = (sweep: 0 | 1) => `${`v3.2a2.1 2.1 0 0 ${sweep} 0 4.2`.repeat(18)}V
 
 const TICKET = `M10 0H200a10 10 0 0 0 10 10${tear(0)}a10 10 0 0 0-10 10H10A10 10 0 0 1 0 146V10A10 10 0 0 1 10 0z`;
 const STUB = `M310 0H219.7a10 10 0 0 1-10 10${tear(1)}a10 10 0 0 1 10 10H310a10 10 0 0 0 10-10V10A10 10 0 0 0 310 0z`;
-const RULE = 'M16 106H196v1.2H16z';
+const RULE = 'M16 108H196v1H16z';
 
 /** The bend of a running track. */
 const LANES = repeated(6, (lane) => {

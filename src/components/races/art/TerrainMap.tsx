@@ -6,15 +6,16 @@ import { MAP, terrainOf } from '../../../utils/raceArt/terrain';
 
 interface Props {
   raceId: string;
-  showsCourse: boolean;
+  stamped: boolean;
 }
 
 /** Every fourth contour is heavier, as on a survey map. */
 const INDEX_EVERY = 4;
+const FLAG = 'v-18l13 4.5-13 4.5';
 
-export const TerrainMap = memo(function TerrainMap({ raceId, showsCourse }: Props) {
+export const TerrainMap = memo(function TerrainMap({ raceId, stamped }: Props) {
   const clipId = useId();
-  const { levels, course, start, summit } = terrainOf(raceId);
+  const { levels, course, approach, start, summit } = terrainOf(raceId);
   const { low, high, water, line, ink, stamp } = colourwaysOf(raceId).trail;
   return (
     <>
@@ -38,13 +39,11 @@ export const TerrainMap = memo(function TerrainMap({ raceId, showsCourse }: Prop
           </Fragment>
         ))}
       </G>
-      {showsCourse && (
-        <G stroke={stamp} strokeWidth={2} strokeLinecap="round" strokeLinejoin="round">
-          <Path d={course} fill="none" strokeDasharray="4 4.5" />
-          <Circle cx={start.x} cy={start.y} r={4} fill={high} />
-          <Path d={`M${summit.x} ${summit.y}v-18l13 4.5-13 4.5`} fill={PAPER.orange} stroke={ink} strokeWidth={1.6} />
-        </G>
-      )}
+      <G stroke={stamp} strokeWidth={2} strokeLinecap="round" strokeLinejoin="round">
+        <Path d={stamped ? approach : course} fill="none" strokeDasharray="4 4.5" />
+        <Circle cx={start.x} cy={start.y} r={4} fill={high} />
+        {!stamped && <Path d={`M${summit.x} ${summit.y}${FLAG}`} fill={PAPER.orange} stroke={ink} strokeWidth={1.6} />}
+      </G>
     </>
   );
 });
