@@ -28,6 +28,7 @@ const Messages = z.object({
   rev: z.int(),
   crewId: Id.nullable(),
   visibleFrom: Instant.nullable(),
+  readSeq: z.int(),
 });
 
 export const MessagePage = Messages.extend({ hasOlder: z.boolean() });

@@ -6,14 +6,21 @@ import { reactionsColumn, toMessage } from './toMessage';
 
 /** The counter is read before the messages, so they hold every change up to it. */
 async function openHistory(ctx: Context, userId: string, conversationId: string) {
-  const { rev, crewId, visibleFrom } = await requireReader(ctx, userId, conversationId);
+  const [{ rev, crewId, visibleFrom }, marker] = await Promise.all([
+    requireReader(ctx, userId, conversationId),
+    ctx.db
+      .selectFrom('readMarkers')
+      .select('seq')
+      .where((eb) => eb.and({ conversationId, userId }))
+      .executeTakeFirst(),
+  ]);
   const all = ctx.db
     .selectFrom('messages')
     .selectAll()
     .select(reactionsColumn)
     .where('conversationId', '=', conversationId);
   return {
-    about: { rev, crewId, visibleFrom: visibleFrom?.toISOString() ?? null },
+    about: { rev, crewId, visibleFrom: visibleFrom?.toISOString() ?? null, readSeq: marker?.seq ?? 0 },
     messages: visibleFrom ? all.where('createdAt', '>=', visibleFrom) : all,
   };
 }
