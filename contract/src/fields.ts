@@ -7,7 +7,10 @@ export const ById = z.object({ id: Id });
 const inRange = (value: string) => value >= '1900' && value < '2200';
 
 /** A moment, as ISO 8601. Answers are always in UTC. */
-export const Instant = z.iso.datetime({ offset: true }).refine(inRange);
+export const Instant = z.iso.datetime({ offset: true });
+
+/** A moment that a user gives. Answers have no such bounds, since an offset or a weekly repeat can carry it past them. */
+export const ChosenInstant = Instant.refine(inRange);
 
 /** A calendar day, `YYYY-MM-DD`, with no zone. */
 export const PlainDate = z.iso.date().refine(inRange);

@@ -1,12 +1,15 @@
 import { z } from 'zod';
 import type { Endpoints } from './endpoint';
-import { ById, Id, Instant, Nothing } from './fields';
+import { ById, ChosenInstant, Id, Instant, Nothing } from './fields';
 
 /** "messages" lets mentions, reminders and run changes through. "everything" lets nothing through. */
 export const MuteLevel = z.enum(['messages', 'everything']);
 export type MuteLevel = z.infer<typeof MuteLevel>;
 
-export const MuteChoice = z.object({ level: MuteLevel.default('messages'), until: Instant.nullable().default(null) });
+export const MuteChoice = z.object({
+  level: MuteLevel.default('messages'),
+  until: ChosenInstant.nullable().default(null),
+});
 export type MuteChoice = z.infer<typeof MuteChoice>;
 
 export const Mute = z.object({ conversationId: Id, level: MuteLevel, until: Instant.nullable() });

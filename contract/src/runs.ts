@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Endpoints } from './endpoint';
-import { ById, Id, Instant, Kilometres, line, prose } from './fields';
+import { ById, ChosenInstant, Id, Instant, Kilometres, line, prose } from './fields';
 import { HOUR_MS, LIMITS } from './limits';
 import { Spot } from './spots';
 
@@ -47,7 +47,7 @@ export type Run = z.infer<typeof Run>;
 export const RunFields = z.object({
   title: line(LIMITS.runTitle).min(1),
   activity: Activity,
-  startsAt: Instant,
+  startsAt: ChosenInstant,
   spotId: Id.nullable(),
   distanceKm: Kilometres.nullable(),
   paceNote: line(LIMITS.paceNote),

@@ -146,3 +146,10 @@ test('a board costs two queries at every size', async () => {
   for (let n = 0; n < 20; n++) await rsvp(jo, await postRun(world, maya, crew), 'in');
   expect(await queries()).toBe(2);
 });
+
+test('the latest start that is accepted leaves the Board readable', async () => {
+  const [crew, maya, jo] = await crewOf(world, 'Maya', 'Jo');
+  await postRun(world, jo, crew, { startsAt: '2199-12-31T23:00:00-10:00', weekly: true });
+  expect(await maya.call(api.getBoard, at(crew))).toHaveLength(2);
+  await expect(postRun(world, jo, crew, { startsAt: '9999-12-31T23:00:00-10:00' })).rejects.toThrow('startsAt');
+});
