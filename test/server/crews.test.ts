@@ -126,3 +126,11 @@ test('an owner transfers the crew before leaving, and deleting needs its name', 
   await jo.call(api.deleteCrew, { ...at(crew), query: { name: crew.name } });
   expect(await jo.call(api.listCrews)).toEqual([]);
 });
+
+test('leaving first is no way round a bar, and a stranger cannot be barred', async () => {
+  const [crew, maya, eve] = await crewOf(world, 'Maya', 'Eve');
+  await eve.call(api.removeMember, member(crew, eve));
+  await maya.call(api.removeMember, member(crew, eve));
+  expect((await join(eve, { inviteCode: crew.inviteCode })).code).toBe('removed_from_crew');
+  expect((await maya.attempt(api.removeMember, member(crew, await world.person('Sam')))).status).toBe(404);
+});

@@ -4,7 +4,7 @@ import { lockCrew, requireMember, requireOwner } from '../access/crews';
 import { announce, announceToCrew } from '../announce';
 import { releaseRuns } from '../runs/releaseRuns';
 
-/** Removing oneself is leaving. Removing someone else is the owner's right, and bars them. */
+/** Removing oneself is leaving. Removing someone else is the owner's right, and bars them even if they left first. */
 export function removeMember(outer: Context, actorId: string, crewId: string, userId: string) {
   return atomically(outer, async (ctx) => {
     const { db } = ctx;
@@ -14,12 +14,21 @@ export function removeMember(outer: Context, actorId: string, crewId: string, us
     if (barred && actorId !== ownerId) throw new Refusal('not_allowed');
     if (userId === ownerId) throw new Refusal('transfer_first');
 
-    await db
+    const wasMember = await db
       .deleteFrom('memberships')
       .where((eb) => eb.and({ crewId, userId }))
       .returning('userId')
-      .executeTakeFirstOrThrow(notFound);
-    await db.insertInto('formerMembers').values({ crewId, userId, barred, leftAt: ctx.clock.now() }).execute();
+      .executeTakeFirst();
+    if (wasMember) {
+      await db.insertInto('formerMembers').values({ crewId, userId, barred, leftAt: ctx.clock.now() }).execute();
+    } else {
+      await db
+        .updateTable('formerMembers')
+        .set({ barred })
+        .where((eb) => eb.and({ crewId, userId }))
+        .returning('userId')
+        .executeTakeFirstOrThrow(notFound);
+    }
     await releaseRuns(ctx, { crewId, userId, ownerId });
     const theirRaces = db.selectFrom('races').select('id').where('ownerId', '=', userId);
     await db.deleteFrom('raceShares').where('crewId', '=', crewId).where('raceId', 'in', theirRaces).execute();
