@@ -1,6 +1,8 @@
 import { api } from '@chatpace/contract';
 import { expect, test } from 'vitest';
+import { setRsvp } from '../../backend/src/services/runs/rsvp';
 import { tick } from '../../backend/src/tasks/tick';
+import { overlap } from '../support/overlap';
 import { sharedWorld } from '../support/sharedWorld';
 import { at, postRun, rsvp } from '../support/things';
 
@@ -77,4 +79,16 @@ test('with push off, nothing is marked as sent', async () => {
   await tick({ ...world.ctx, push: null });
   expect(await remindersBy('2031-03-30T17:00:00+02:00')).toBe(0);
   expect(await remindersBy('2031-03-30T18:01:00+02:00')).toBe(1);
+});
+
+test('an RSVP and a new time zone that arrive together are reminded in the new zone', async () => {
+  const { jo, run, remindersBy } = await joIsIn();
+  await rsvp(jo, run, 'out');
+  await overlap(
+    world,
+    (ctx) => setRsvp(ctx, jo.id, run.id, 'in'),
+    () => jo.call(api.updateMe, { body: { timeZone: 'America/New_York' } }),
+  );
+  expect(await remindersBy('2031-03-30T17:59:00-04:00')).toBe(0);
+  expect(await remindersBy('2031-03-30T18:00:00-04:00')).toBe(1);
 });

@@ -21,7 +21,9 @@ export async function planReminders({ db, clock }: Context, { runId, userId }: P
       join.onRef('reminders.runId', '=', 'runs.id').onRef('reminders.userId', '=', 'users.id'),
     )
     .select(['rsvps.runId', 'rsvps.userId', 'status', 'state', 'startsAt', 'timeZone', 'sendAt', 'sentAt'])
-    .where('startsAt', '>', now);
+    .where('startsAt', '>', now)
+    // Takes turns with a change of zone, which would otherwise miss what this transaction plans.
+    .forShare('users');
   if (runId) query = query.where('runs.id', '=', runId);
   if (userId) query = query.where('users.id', '=', userId);
 
