@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { api, DAY_MS, HOUR_MS } from '@chatpace/contract';
 import { expect, test } from 'vitest';
+import { createCrew } from '../../backend/src/services/crews/saveCrew';
+import { overlap } from '../support/overlap';
 import { sharedWorld } from '../support/sharedWorld';
 import { addRace, at, crewOf, messagesIn, postRun, rsvp } from '../support/things';
 
@@ -133,4 +135,15 @@ test('leaving first is no way round a bar, and a stranger cannot be barred', asy
   await maya.call(api.removeMember, member(crew, eve));
   expect((await join(eve, { inviteCode: crew.inviteCode })).code).toBe('removed_from_crew');
   expect((await maya.attempt(api.removeMember, member(crew, await world.person('Sam')))).status).toBe(404);
+});
+
+test('two crews of one name that go public together each get a slug', async () => {
+  const [maya, jo] = [await world.person('Maya'), await world.person('Jo')];
+  const body = { name: 'Twins', visibility: 'public' };
+  const crews = await overlap(
+    world,
+    (ctx) => createCrew(ctx, maya.id, body),
+    () => jo.call(api.createCrew, { body }),
+  );
+  expect(crews).toMatchObject([{ slug: 'twins' }, { slug: 'twins-2' }]);
 });

@@ -1,4 +1,5 @@
 import { LIMITS, Slug, toSlug } from '@chatpace/contract';
+import { sql } from 'kysely';
 import type { Context } from '../../core/context';
 import { requireOwner } from '../access/crews';
 import { readCrew } from './readCrews';
@@ -10,6 +11,8 @@ export async function freeSlug({ db }: Context, crewId: string, text: string) {
   const cut = toSlug(text).slice(0, LIMITS.slug);
   const wanted = Slug.safeParse(cut).data ?? toSlug(`${cut} crew`);
   const stem = toSlug(wanted.slice(0, LIMITS.slug - SUFFIX_ROOM));
+  // Held until the transaction ends, so that two crews never pick the same one.
+  await sql`select pg_advisory_xact_lock(hashtext(${stem}))`.execute(db);
   const alike = await db
     .selectFrom('crews')
     .select('slug')
