@@ -147,3 +147,19 @@ test('two crews of one name that go public together each get a slug', async () =
   );
   expect(crews).toMatchObject([{ slug: 'twins' }, { slug: 'twins-2' }]);
 });
+
+test('a page joiner is not in the thread of a run that is hidden from them', async () => {
+  const [crew, maya] = await crewOf(world, 'Maya');
+  const run = await postRun(world, maya, crew, { title: 'Private title' });
+  world.clock.advance(3 * DAY_MS);
+  await world.tick();
+  const { slug } = await maya.call(api.updateCrew, at(crew, { visibility: 'public' }));
+  const pat = await world.person('Pat');
+  await join(pat, { slug });
+
+  const late = await maya.say(run.id, 'That was a good one', { mentions: [pat.id] });
+  await world.runJobs();
+  expect(world.pushes.filter((push) => push.userId === pat.id)).toEqual([]);
+  expect((await pat.attempt(api.getMessage, at(late))).status).toBe(404);
+  await expect(pat.say(run.id, 'Was it?')).rejects.toThrow('not_found');
+});
