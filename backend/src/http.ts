@@ -18,6 +18,7 @@ export async function createHttp(settings: Settings) {
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: (_address, hop) => hop < settings.PROXY_HOPS,
     bodyLimit: LIMITS.bodyBytes,
+    routerOptions: { ignoreTrailingSlash: true },
     frameworkErrors: refuse,
   });
   app.setValidatorCompiler(validatorCompiler);

@@ -77,3 +77,8 @@ test('the association files name the app', async () => {
     sha256_cert_fingerprints: [FINGERPRINT],
   });
 });
+
+test('an address typed with capitals and a closing slash finds its page', async () => {
+  await world.crew(await world.person('Maya'), [], { name: 'Slow Lane', visibility: 'public' });
+  expect(await read('/c/Slow-Lane/')).toContain('<h1>Slow Lane</h1>');
+});
