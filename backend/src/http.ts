@@ -27,7 +27,9 @@ export async function createHttp(settings: Settings) {
   app.setNotFoundHandler((request, reply) => refuse(notFound(), request, reply));
   app.decorateRequest('caller', null);
 
-  app.addHook('onRequest', (_request, reply, done) => {
+  app.addHook('onRequest', ({ headers }, reply, done) => {
+    // HTTP clients name a type by habit, also when they send nothing for Fastify to parse as it.
+    if (!Number(headers['content-length']) && !headers['transfer-encoding']) delete headers['content-type'];
     reply.header('x-content-type-options', 'nosniff');
     done();
   });

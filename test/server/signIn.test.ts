@@ -88,3 +88,11 @@ test('a mail server that is down is reported', async () => {
   await quiet.stop();
   expect(answer).toMatchObject({ status: 503, code: 'mail_failed' });
 });
+
+test.each([
+  ['DELETE', 'application/json', '/auth/session', 200],
+  ['POST', 'application/x-www-form-urlencoded', `/races/${crypto.randomUUID()}/join`, 404],
+])('%s with no body may still name %s', async (method, type, path, status) => {
+  const maya = await world.person('Maya');
+  expect((await maya.fetch(path, { method, headers: { 'content-type': type } })).status).toBe(status);
+});
