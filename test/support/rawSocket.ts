@@ -2,11 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { WebSocket } from 'ws';
 
+/** A socket that has not signed in. */
+export async function bareSocket(serverUrl) {
+  const socket = new WebSocket(`${serverUrl.replace('http', 'ws')}/ws`);
+  const closed = new Promise((resolve) => socket.on('close', resolve));
+  await once(socket, 'open');
+  return { socket, closed };
+}
+
 /** A plain socket to the server, signed in and ready, that keeps every event it is sent. */
 export async function openSocket(serverUrl, token) {
-  const socket = new WebSocket(`${serverUrl.replace('http', 'ws')}/ws`);
+  const { socket, closed } = await bareSocket(serverUrl);
   const events = [];
-  const closed = new Promise((resolve) => socket.on('close', resolve));
   let lastRef = 0;
   socket.setMaxListeners(0);
   socket.on('message', (data) => events.push(JSON.parse(data)));
@@ -27,7 +34,6 @@ export async function openSocket(serverUrl, token) {
     return heard((event) => event.ref === ref);
   }
 
-  await once(socket, 'open');
   socket.send(JSON.stringify({ type: 'auth', token }));
   await heard((event) => event.type === 'ready');
 
