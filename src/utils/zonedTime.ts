@@ -1,14 +1,22 @@
 import { DAY_MS } from '@chatpace/contract';
+import { usableZone } from './usableZone';
 
 type Moment = string | number | Date;
 
 const formats = new Map<string, Intl.DateTimeFormat>();
 
 /** Making a format costs far more than using one. */
-function formatFor(name: string, locale: string | undefined, options: Intl.DateTimeFormatOptions) {
+function formatFor(
+  name: string,
+  locale: string | undefined,
+  options: Intl.DateTimeFormatOptions & { timeZone: string },
+) {
   const key = `${name} ${options.timeZone}`;
   let format = formats.get(key);
-  if (!format) formats.set(key, (format = new Intl.DateTimeFormat(locale, options)));
+  if (!format) {
+    format = new Intl.DateTimeFormat(locale, { ...options, timeZone: usableZone(options.timeZone) });
+    formats.set(key, format);
+  }
   return format;
 }
 

@@ -1,0 +1,11 @@
+import { ZoneName } from '@chatpace/contract';
+import { rawTimeZones } from '@vvo/tzdb';
+
+/**
+ * A name for this zone that this phone knows. Hermes throws on any that the system doesn't list, such as Asia/Kolkata
+ * where it lists Asia/Calcutta. With none, times are shown in the phone's own zone.
+ */
+export function usableZone(name: string) {
+  const others = rawTimeZones.find(({ group }) => group.includes(name))?.group ?? [];
+  return [name, ...others].find((each) => ZoneName.safeParse(each).success);
+}
