@@ -1,14 +1,14 @@
 import { expect, jest, test } from '@jest/globals';
 import { momentOf, wallClock } from '../../src/utils/zonedTime';
 
-const LISTED = [undefined, 'UTC', 'Asia/Calcutta', 'Europe/Kiev', 'America/Los_Angeles'];
+const LISTED = ['UTC', 'Asia/Tokyo', 'Asia/Calcutta', 'Europe/Kiev', 'America/Los_Angeles'];
 const NOON = new Date('2027-06-05T12:00:00Z');
 
-// As Hermes does on a phone whose system lists only these names.
+// As Hermes does on a phone in Tokyo whose system lists only these names.
 const { DateTimeFormat } = Intl;
-jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
-  if (!LISTED.includes(options.timeZone)) throw new RangeError('Incorrect timeZone information provided');
-  return new DateTimeFormat(locale, options);
+jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, { timeZone = 'Asia/Tokyo', ...options }) => {
+  if (!LISTED.includes(timeZone)) throw new RangeError('Incorrect timeZone information provided');
+  return new DateTimeFormat(locale, { ...options, timeZone });
 });
 
 test.each([
