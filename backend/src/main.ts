@@ -1,8 +1,11 @@
+import { existsSync } from 'node:fs';
 import { diskStorage } from './core/diskStorage';
 import { publicPageFetcher } from './core/pageFetcher';
 import { readSettings, SettingError, tryingSetting } from './core/settings';
 import { smtpMailer } from './core/smtpMailer';
 import { createServer } from './server';
+
+if (existsSync('.env')) process.loadEnvFile();
 
 try {
   const settings = readSettings(process.env);
