@@ -18,6 +18,8 @@ try {
     push: null,
   });
   const { log, push } = server.ctx;
+  // The job queue leaves one unhandled when it can't record a job's outcome, as while the database is away.
+  process.on('unhandledRejection', (error) => log.error({ err: error }, 'background work failed'));
   await server.work();
   await server.listen();
   if (!push) log.warn('push is off: PUSH_SENDER_MODULE is not set');
