@@ -1,14 +1,27 @@
 import { LIMITS, MINUTE_MS } from '@chatpace/contract';
 import rateLimit from '@fastify/rate-limit';
-import Fastify, { type FastifyReply, type FastifyRequest, LogController } from 'fastify';
+import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest, LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 import { notFound } from './core/refusal';
 import type { Settings } from './core/settings';
 import { toRefusal } from './core/toRefusal';
 
+const REQUEST_WITHIN_MS = 5 * MINUTE_MS;
+const LINGER_MS = 3000;
+
 function refuse(error: unknown, request: FastifyRequest, reply: FastifyReply) {
   const { status, problem } = toRefusal(error, request.log);
   void reply.code(status).send({ error: problem });
+}
+
+/** Node would keep these connections, and wait for them when stopping, for as long as their clients liked. */
+function endLingering(app: FastifyInstance) {
+  // An upgrade that is answered as plain HTTP. Accepting a WebSocket clears this timeout.
+  app.server.on('upgrade', ({ socket }) => socket.setTimeout(LINGER_MS, () => socket.destroy()));
+  app.addHook('preClose', (done) => {
+    setTimeout(() => app.server.closeAllConnections(), LINGER_MS).unref();
+    done();
+  });
 }
 
 /** Fastify with our limits, logging and error answers, and no routes yet. */
@@ -18,6 +31,7 @@ export async function createHttp(settings: Settings) {
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: (_address, hop) => hop < settings.PROXY_HOPS,
     bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: REQUEST_WITHIN_MS,
     routerOptions: { ignoreTrailingSlash: true },
     frameworkErrors: refuse,
   });
@@ -26,6 +40,7 @@ export async function createHttp(settings: Settings) {
   app.setErrorHandler(refuse);
   app.setNotFoundHandler((request, reply) => refuse(notFound(), request, reply));
   app.decorateRequest('caller', null);
+  endLingering(app);
 
   app.addHook('onRequest', ({ headers }, reply, done) => {
     // HTTP clients name a type by habit, also when they send nothing for Fastify to parse as it.
