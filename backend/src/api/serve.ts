@@ -25,20 +25,22 @@ export const requireCaller = (ctx: Context) => async (request: FastifyRequest) =
   request.caller = await authenticate(ctx, /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '');
 };
 
+export const schemaOf = ({ summary, open, status, params, query, body, answer }: Endpoint) => ({
+  summary,
+  ...(open && { security: [] }),
+  ...(params && { params }),
+  ...(query && { querystring: query }),
+  ...(body && { body }),
+  response: { [status ?? 200]: answer, default: ProblemAnswer },
+});
+
 export function serveOn(app: FastifyInstance, ctx: Context): Serve {
   return (endpoint, answer) => {
-    const { method, path, summary, open, status = 200, params, query, body } = endpoint;
+    const { method, path, open, status = 200 } = endpoint;
     app.route({
       method,
       url: path,
-      schema: {
-        summary,
-        ...(open && { security: [] }),
-        ...(params && { params }),
-        ...(query && { querystring: query }),
-        ...(body && { body }),
-        response: { [status]: endpoint.answer, default: ProblemAnswer },
-      },
+      schema: schemaOf(endpoint),
       onRequest: open ? [] : [requireCaller(ctx)],
       async handler(request, reply) {
         const call = { ...request.caller, params: request.params, query: request.query, body: request.body, request };
