@@ -11,6 +11,13 @@ export async function up(db: Kysely<unknown>) {
     );
     create index on mutes (user_id);
 
+    -- Each row waits here for a moment, until it is gathered with others into one job.
+    create table unpushed_messages (
+      id uuid not null,
+      conversation_id uuid not null,
+      seq integer not null
+    );
+
     create table reminders (
       run_id uuid not null,
       user_id uuid not null,

@@ -9,6 +9,7 @@ import { readSettings } from '../../backend/src/core/settings';
 import { smtpMailer } from '../../backend/src/core/smtpMailer';
 import { createServer } from '../../backend/src/server';
 import { startSession } from '../../backend/src/services/accounts/sessions';
+import { gatherUnpushed } from '../../backend/src/services/notifications/pushMessages';
 import { tick } from '../../backend/src/tasks/tick';
 import { workerOptions } from '../../backend/src/tasks/worker';
 import { openMailbox } from '../../dev/server/mailbox';
@@ -69,7 +70,10 @@ export async function startWorld({ env = {}, parts = {}, prepare = undefined } =
     return { server, url: await server.listen() };
   }
   const { server, url } = await addServer();
-  const runJobs = () => runOnce(workerOptions(server.ctx, server.pool));
+  async function runJobs() {
+    await gatherUnpushed(server.ctx);
+    await runOnce(workerOptions(server.ctx, server.pool));
+  }
 
   return {
     url,

@@ -16,14 +16,18 @@ export interface Wire {
 
 export type Link = Wire & Caller;
 
-const uncork = (tcp: Socket) => tcp.uncork();
+const corked: Socket[] = [];
+
+function uncorkAll() {
+  for (const tcp of corked.splice(0)) tcp.uncork();
+}
 
 /** Everything sent to one socket in one tick leaves in one write. */
 function write({ socket, tcp }: Wire, frame: Buffer) {
   if (!tcp.writableCorked) {
     if (socket.bufferedAmount > BACKLOG_BYTES) return socket.terminate();
     tcp.cork();
-    setImmediate(uncork, tcp);
+    if (corked.push(tcp) === 1) setImmediate(uncorkAll);
   }
   socket.send(frame, AS_TEXT);
 }

@@ -1,5 +1,4 @@
-import { ClientEvent, LIMITS } from '@chatpace/contract';
-import websocket from '@fastify/websocket';
+import { ClientEvent } from '@chatpace/contract';
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../core/context';
 import { Refusal } from '../core/refusal';
@@ -11,23 +10,12 @@ import { createFrameHandler, decode } from './frames';
 import { Hub, type Link, tell, type Wire } from './hub';
 import { listenForBulletins } from './listener';
 import { createRelay } from './relay';
+import { serveSockets } from './sockets';
 
 const SOCKETS_PER_USER = 20;
 const TOKEN_WITHIN_MS = 10_000;
-const PING_MS = 30_000;
-const CLOSE_WITHIN_MS = 2000;
 /** A socket that is refused closes with this plus the refusal's HTTP status. */
 const CLOSE_REFUSED = 4000;
-
-function dropWhenSilent({ socket }: Wire) {
-  let answered = true;
-  const timer = setInterval(() => {
-    if (!answered) return socket.terminate();
-    answered = false;
-    socket.ping();
-  }, PING_MS);
-  socket.on('pong', () => (answered = true)).on('close', () => clearInterval(timer));
-}
 
 /** Serves `/ws`. The first frame holds the token, and `ready` answers it. */
 export async function registerRealtime(app: FastifyInstance, ctx: Context) {
@@ -37,11 +25,11 @@ export async function registerRealtime(app: FastifyInstance, ctx: Context) {
   const attendance = keepAttendance(ctx, hub);
   const handleFrame = createFrameHandler(ctx, hub);
 
-  async function admit(wire: Wire, firstFrame: Buffer) {
+  async function admit({ socket, tcp }: Wire, firstFrame: Buffer) {
     const event = ClientEvent.parse(decode(firstFrame));
     if (event.type !== 'auth') throw new Refusal('signed_out');
-    const link = { ...wire, ...(await authenticate(ctx, event.token)) };
-    const { socket, userId } = link;
+    const { userId, sessionId } = await authenticate(ctx, event.token);
+    const link = { socket, tcp, userId, sessionId };
     if (hub.countOf(userId) >= SOCKETS_PER_USER) throw new Refusal('slow_down');
     if (!listener.isLive() || socket.readyState !== socket.OPEN) throw new Refusal('server_fault');
 
@@ -61,7 +49,6 @@ export async function registerRealtime(app: FastifyInstance, ctx: Context) {
     const { socket } = wire;
     const deadline = setTimeout(() => socket.close(CLOSE_REFUSED + 408, 'No token came'), TOKEN_WITHIN_MS).unref();
     let admitted: Promise<Link | void> | undefined;
-    dropWhenSilent(wire);
 
     socket.on('message', (data: Buffer) => {
       if (admitted)
@@ -74,14 +61,7 @@ export async function registerRealtime(app: FastifyInstance, ctx: Context) {
     });
   }
 
-  const options = { maxPayload: LIMITS.frameBytes, closeTimeout: CLOSE_WITHIN_MS };
-  await app.register(websocket, {
-    options,
-    errorHandler: (error) => ctx.log.debug(`a socket broke: ${error.message}`),
-  });
-  app.get('/ws', { websocket: true, schema: { hide: true } }, (socket, request) =>
-    accept({ socket, tcp: request.socket }),
-  );
+  await serveSockets(app, accept);
   app.addHook('onClose', async () => {
     await listener.stop();
     await Promise.all([relay.settled(), attendance.stop()]);

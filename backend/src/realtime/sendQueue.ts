@@ -1,9 +1,10 @@
 import type { Message } from '@chatpace/contract';
 import type { Context } from '../core/context';
 import { isDatabaseFault } from '../db/faults';
-import { IDS_PER_BULLETIN } from '../services/announce';
 import { type Unwritten, writeMessages } from '../services/chat/writeMessages';
 import type { Hub } from './hub';
+
+const MESSAGES_PER_STATEMENT = 500;
 
 interface Waiting {
   message: Unwritten;
@@ -41,7 +42,7 @@ export function createSendQueue(ctx: Context, hub: Hub) {
   }
 
   async function drain() {
-    while (waiting.length > 0) await flush(waiting.splice(0, IDS_PER_BULLETIN));
+    while (waiting.length > 0) await flush(waiting.splice(0, MESSAGES_PER_STATEMENT));
     draining = false;
   }
 

@@ -54,11 +54,11 @@ export async function sendMessage(
   let refusal: Refusal | undefined;
   try {
     const written = await write({
-      ...BLANK,
       id,
       conversationId,
       senderId,
       kind,
+      ...BLANK,
       replyToId,
       ...(await contentOf(ctx, senderId, draft)),
     });

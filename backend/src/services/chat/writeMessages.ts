@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { Message } from '@chatpace/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../core/context';
-import { BULLETIN_CHANNEL } from '../announce';
-import { pushMessagesJob } from '../notifications/pushMessages';
+import { preparedAs } from '../../db/prepared';
+import { BULLETIN_CHANNEL, IDS_PER_BULLETIN } from '../announce';
 import { BLANK } from './toMessage';
 
 export type Unwritten = Pick<Message, 'id' | 'conversationId' | 'kind' | keyof typeof BLANK> & { senderId: string };
@@ -20,7 +20,12 @@ export interface Written {
  */
 export async function writeMessages(ctx: Context, batch: Unwritten[], deliveredBy: string | null = null) {
   const createdAt = ctx.clock.now().toISOString();
-  const { rows } = await sql<{ readers: string[]; places: number[]; seqs: number[] }>`
+  const { rows } = await sql<{
+    conversationId: string;
+    readers: string[];
+    written: [id: string, senderId: string, seq: number][];
+  }>`
+    ${preparedAs('write_messages')}
     with fresh as (
       select distinct on (d.id) d.*
       from rows from (json_to_recordset(${JSON.stringify(batch)}) as (
@@ -28,18 +33,18 @@ export async function writeMessages(ctx: Context, batch: Unwritten[], deliveredB
         "mediaUrl" text, "mediaWidth" integer, "mediaHeight" integer, mentions uuid[]
       )) with ordinality as d
       where (select writable from conversation_members where conversation_id = d."conversationId" and user_id = d."senderId")
-        and (select true from messages where id = d.id) is null
+        and not exists (select from messages where id = d.id offset 0)
       order by d.id, d.ordinality
+    ), added as (
+      select "conversationId" as id, count(*) from fresh group by 1
     ), locked as (
-      select id from conversations where id = any(array(select "conversationId" from fresh))
-      order by id for no key update
+      select id from conversations where id = any(array(select id from added)) order by id for no key update
     ), bumped as (
       update conversations c set rev = c.rev + added.count
-      from (select id, (select count(*) from fresh where "conversationId" = locked.id) from locked) added
-      where c.id = added.id
+      from locked join added using (id) where c.id = locked.id
       returning c.id, c.rev - added.count as base
     ), numbered as (
-      select fresh.*, (base + row_number() over (partition by bumped.id order by ordinality))::integer as seq
+      select fresh.*, base + row_number() over (partition by bumped.id order by ordinality) as seq
       from fresh join bumped on bumped.id = fresh."conversationId"
     ), written as (
       insert into messages (
@@ -50,38 +55,40 @@ export async function writeMessages(ctx: Context, batch: Unwritten[], deliveredB
         "mediaUrl", "mediaWidth", "mediaHeight", mentions, ${createdAt}
       from numbered
       on conflict (id) do nothing
-      returning id
+      returning id, conversation_id, sender_id, seq
+    ), queued as (
+      insert into unpushed_messages select id, conversation_id, seq from written where ${ctx.push !== null}
     ), told as (
-      select
-        pg_notify(${BULLETIN_CHANNEL}, json_build_object(
-          'messageIds', json_agg(id), 'type', 'message.new', 'deliveredBy', ${deliveredBy}::text
-        )::text),
-        case when ${ctx.push !== null} then graphile_worker.add_job(
-          ${pushMessagesJob.name}, json_build_object('messageIds', json_agg(id)),
-          max_attempts => ${pushMessagesJob.maxAttempts}
-        ) end
-      from written having count(*) > 0
+      select pg_notify(${BULLETIN_CHANNEL}, json_build_object(
+        'messageIds', json_agg(id), 'type', 'message.new', 'deliveredBy', ${deliveredBy}::text
+      )::text)
+      from (select id, row_number() over (order by seq) / ${IDS_PER_BULLETIN} as bulletin from written) sorted
+      group by bulletin order by bulletin
     )
     select
-      (select json_agg(user_id) from conversation_members where conversation_id = "conversationId") as readers,
-      json_agg(ordinality - 1) as places,
-      json_agg(seq) as seqs
-    from numbered join written using (id), told
-    group by "conversationId"
+      conversation_id,
+      (select json_agg(user_id) from conversation_members where conversation_id = written.conversation_id) as readers,
+      json_agg(json_build_array(id, sender_id, seq)) as written
+    from written where (select count(*) from told) > 0
+    group by conversation_id
   `.execute(ctx.db);
 
-  const outcomes = new Array<Written | undefined>(batch.length);
-  for (const { readers, places, seqs } of rows) {
-    places.forEach((place, at) => {
-      const seq = seqs[at] as number;
-      const content = batch[place] as Unwritten;
-      outcomes[place] = {
-        readers,
-        message: { ...content, seq, rev: seq, reactions: [], createdAt, editedAt: null, deletedAt: null },
-      };
-    });
+  const stored = new Map<string, { readers: string[]; seq: number }>();
+  for (const { conversationId, readers, written } of rows) {
+    for (const [id, senderId, seq] of written) stored.set(id + senderId + conversationId, { readers, seq });
   }
-  return outcomes;
+  return batch.map((content): Written | undefined => {
+    const key = content.id + content.senderId + content.conversationId;
+    const found = stored.get(key);
+    if (!found) return undefined;
+    // Of two alike in one batch, the first was written.
+    stored.delete(key);
+    const { readers, seq } = found;
+    return {
+      readers,
+      message: { seq, rev: seq, reactions: [], createdAt, editedAt: null, deletedAt: null, ...content },
+    };
+  });
 }
 
 export async function postCard(ctx: Context, card: Pick<Unwritten, 'conversationId' | 'senderId' | 'kind' | 'refId'>) {

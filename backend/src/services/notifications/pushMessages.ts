@@ -5,10 +5,11 @@ import { type Job, queueJobs } from '../../core/jobs';
 import { anyOf } from '../../db/expressions';
 import { namesIn } from '../people/names';
 import { listenersIn, wants } from './listeners';
-import { type Push, sendPush } from './sendPush';
+import { type Push, sendPushes } from './sendPush';
 
 const STALE_MS = HOUR_MS;
 const PREVIEW_LENGTH = 180;
+const MESSAGES_PER_JOB = 500;
 
 /** A race's text is never in a push: who may see it can change before the push is read. */
 const SUMMARIES: Partial<Record<MessageKind, string>> = {
@@ -63,13 +64,15 @@ function isFor(listener: Listener, message: Sent) {
   return listener.follows && wants(listener, message.type === 'dm' ? 'notifyDms' : 'notifyMessages');
 }
 
+const preview = (text: string) => (text.length > PREVIEW_LENGTH ? [...text].slice(0, PREVIEW_LENGTH).join('') : text);
+
 function toPush(message: Sent, names: Awaited<ReturnType<typeof namesIn>>): Push {
   const { conversationId, crewId, runId, crewName, runTitle } = message;
   const sender = names.of(message.senderId);
   const text =
     message.kind === 'runCard'
       ? `Posted a ${message.activity}: ${runTitle}`
-      : (SUMMARIES[message.kind] ?? [...names.spell(message)].slice(0, PREVIEW_LENGTH).join(''));
+      : (SUMMARIES[message.kind] ?? preview(names.spell(message)));
   const data = { conversationId, messageId: message.id, ...(crewId && { crewId }), ...(runId && { runId }) };
   if (!crewName) return { title: sender, body: text, data };
   return { title: runId ? `${runTitle} · ${crewName}` : crewName, body: `${sender}: ${text}`, data };
@@ -87,18 +90,30 @@ export const pushMessagesJob: Job<{ messageIds: string[]; retryFor?: string }> =
       if (!retryFor || listener.userId === retryFor) audiences.get(listener.conversationId)?.push(listener);
     }
 
-    const retries: { messageIds: string[]; retryFor: string }[] = [];
-    const sends = messages.flatMap((message) => {
+    const deliveries = messages.flatMap((message) => {
       const push = toPush(message, names);
       const listeners = audiences.get(message.conversationId)?.filter((listener) => isFor(listener, message)) ?? [];
-      return listeners.map(({ userId }) =>
-        sendPush(ctx, userId, push).catch((error: unknown) => {
-          if (retryFor) throw error;
-          retries.push({ messageIds: [message.id], retryFor: userId });
-        }),
-      );
+      return listeners.map(({ userId }) => ({ userId, push, messageId: message.id }));
     });
-    await Promise.all(sends);
+    const { failed, fault } = await sendPushes(ctx, deliveries);
+    if (retryFor && failed.length > 0) throw fault;
+    const retries = failed.map(({ messageId, userId }) => ({ messageIds: [messageId], retryFor: userId }));
     await queueJobs(ctx, pushMessagesJob, retries);
   },
 };
+
+/**
+ * Turns the messages that wait for their pushes into jobs, a conversation's together, so that its listeners are read
+ * once. Taking and queueing are one statement, so each message lands in one job, however many processes try.
+ */
+export async function gatherUnpushed({ db }: Context) {
+  await sql`
+    with taken as (delete from unpushed_messages returning *)
+    select (graphile_worker.add_job(
+      ${pushMessagesJob.name}, json_build_object('messageIds', json_agg(id)),
+      max_attempts => ${pushMessagesJob.maxAttempts}
+    )).id
+    from (select id, row_number() over (order by conversation_id, seq) / ${MESSAGES_PER_JOB} as job from taken) sorted
+    group by job order by job
+  `.execute(db);
+}
