@@ -90,3 +90,12 @@ test('after the crew changes zone, new dates keep the time that the Board shows'
   await pass(5);
   expect(await starts()).toEqual(['03-12T01:30', '03-19T01:30']);
 });
+
+test('a leaver who comes back cannot end the weekly run through a date that they cancelled', async () => {
+  const { jo, crew, board } = await trackNight();
+  const [first] = await board();
+  await jo.call(api.cancelRun, at(first, {}));
+  await jo.call(api.removeMember, { params: { id: crew.id, userId: jo.id } });
+  await jo.call(api.joinCrew, { body: { inviteCode: crew.inviteCode } });
+  expect((await jo.attempt(api.cancelRun, at(first, { reach: 'later' }))).code).toBe('not_allowed');
+});

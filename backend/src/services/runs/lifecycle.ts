@@ -49,7 +49,7 @@ export async function holdRun(ctx: Context, userId: string, runId: string) {
     .forNoKeyUpdate()
     .executeTakeFirst();
   const run = await query.forNoKeyUpdate('runs').executeTakeFirstOrThrow(notFound);
-  requireCreatorOrOwner(standing, run.createdBy);
+  requireCreatorOrOwner(standing, (series ?? run).createdBy);
   return { run, series, timeZone: standing.timeZone };
 }
 
