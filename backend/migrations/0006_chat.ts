@@ -78,6 +78,14 @@ export async function up(db: Kysely<unknown>) {
     create index on messages (ref_id) where ref_id is not null;
     create index on messages (media_url) where kind = 'photo';
 
+    -- What a foreign key would do for the id in media_url, so that a photo is never erased while it is being sent.
+    create function hold_photo() returns trigger language plpgsql as $$ begin
+      perform from photos where id = right(new.media_url, 36)::uuid for key share;
+      if not found then raise foreign_key_violation; end if;
+      return null;
+    end $$;
+    create trigger hold_photo after insert on messages for each row when (new.kind = 'photo') execute function hold_photo();
+
     create table reactions (
       message_id uuid not null references messages on delete cascade,
       user_id uuid not null references users on delete cascade,

@@ -4,6 +4,10 @@ import { join } from 'node:path';
 import { api, LIMITS } from '@chatpace/contract';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { sendMessage } from '../../backend/src/services/chat/sendMessage';
+import { writeMessages } from '../../backend/src/services/chat/writeMessages';
+import { erasePhotoJob } from '../../backend/src/services/photos/releasePhotos';
+import { overlap } from '../support/overlap';
 import { sharedWorld } from '../support/sharedWorld';
 import { at, crewOf, photoForm, picture, uploadPhoto } from '../support/things';
 
@@ -76,4 +80,23 @@ test('GIF search forgives case and spaces, and every sample is animated and of i
     const gif = await sharp(await (await maya.fetch(url)).arrayBuffer()).metadata();
     expect([gif.width, gif.height, gif.pages > 1]).toEqual([width, height, true]);
   }
+});
+
+test('a photo that is sent just as it would be erased is either kept or refused', async () => {
+  const [crew, maya] = await crewOf(world, 'Maya');
+  const [kept, erased] = [await uploadPhoto(maya), await uploadPhoto(maya)];
+  const draft = { id: randomUUID(), conversationId: crew.id, kind: 'photo', photoId: kept.id, body: '', mentions: [] };
+  await overlap(
+    world,
+    (ctx) => sendMessage(ctx, maya.id, draft, (message) => writeMessages(ctx, [message])),
+    () => erasePhotoJob.run(world.ctx, { photoId: kept.id }),
+  );
+  expect(existsSync(fileOf(kept))).toBe(true);
+
+  const [, refusal] = await overlap(
+    world,
+    (ctx) => erasePhotoJob.run(ctx, { photoId: erased.id }),
+    () => maya.say(crew.id, '', { kind: 'photo', photoId: erased.id }).catch((error) => error.message),
+  );
+  expect(refusal).toBe('not_found');
 });
