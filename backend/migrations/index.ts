@@ -7,6 +7,7 @@ import * as races from './0005_races';
 import * as chat from './0006_chat';
 import * as notifications from './0007_notifications';
 import * as people from './0008_people';
+import * as writeKeys from './0009_write_keys';
 
 /** Applied in the order of their names. A released migration is never changed: add another. */
 export const migrations: Record<string, Migration> = {
@@ -18,4 +19,5 @@ export const migrations: Record<string, Migration> = {
   '0006_chat': chat,
   '0007_notifications': notifications,
   '0008_people': people,
+  '0009_write_keys': writeKeys,
 };

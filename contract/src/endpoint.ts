@@ -15,6 +15,9 @@ export interface Endpoint {
   answer: z.ZodType;
 }
 
+/** Names a write, so that a second copy of it changes nothing. */
+export const WRITE_KEY_HEADER = 'idempotency-key';
+
 export type Endpoints = Record<string, Endpoint>;
 
 type Part = 'params' | 'query' | 'body';

@@ -16,14 +16,16 @@ const frame = <T extends string, S extends z.ZodRawShape>(type: T, shape: S) =>
 
 /** A frame that carries a `ref` is answered by an `ack` or a `refused` with the same one. */
 const ref = z.int().optional();
+/** What `WRITE_KEY_HEADER` is to a request. */
+const key = z.string().max(200).optional();
 
 export const ClientEvent = z.discriminatedUnion('type', [
   frame('auth', { token: z.string().max(200) }),
   frame('ping', { ref }),
   frame('message.send', { ref, ...NewMessage.shape }),
-  frame('message.edit', { ref, messageId: Id, body: MessageBody.min(1), mentions: Mentions }),
+  frame('message.edit', { ref, key, messageId: Id, body: MessageBody.min(1), mentions: Mentions }),
   frame('message.delete', { ref, messageId: Id }),
-  frame('reaction.set', { ref, messageId: Id, emoji: line(32).min(1), on: z.boolean().default(true) }),
+  frame('reaction.set', { ref, key, messageId: Id, emoji: line(32).min(1), on: z.boolean().default(true) }),
   frame('typing', { ref, conversationId: Id }),
   frame('read', { ref, conversationId: Id, seq: z.int32().min(0) }),
 ]);

@@ -14,6 +14,7 @@ export const PROBLEMS = {
   read_only: [403, 'You can’t message this person.'],
   not_found: [404, 'That’s no longer here.'],
   dead_invite: [404, 'This link doesn’t work any more. Ask for a new one.'],
+  already_done: [409, 'That’s already saved.'],
   id_taken: [409, 'That couldn’t be saved. Try again.'],
   slug_taken: [409, 'Another crew has that address.'],
   run_past: [409, 'This run is over.'],

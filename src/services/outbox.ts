@@ -18,7 +18,7 @@ export interface Handling<Write> {
   /** Another lane whose earlier writes must go first. */
   after?: string;
   send(): Promise<unknown>;
-  /** Whether this makes an earlier write of its lane needless. */
+  /** Whether this makes an earlier write of its lane needless. One that may be on its way to the server stays. */
   replaces?(earlier: Write): boolean;
   /** With this, a refused write is dropped, where it would be kept for Retry or Discard. */
   onRefused?(reason: string): void;
@@ -30,7 +30,7 @@ interface OutboxOptions<Write> {
   storage: KeyValueStorage;
   key: string;
   newId: () => string;
-  handling: (write: Write) => Handling<Write>;
+  handling: (entry: Queued<Write>) => Handling<Write>;
   onStorageFault: () => void;
 }
 
@@ -38,6 +38,8 @@ interface OutboxOptions<Write> {
 export class Outbox<Write extends object> {
   readonly store = createStore<{ entries: Queued<Write>[] }>(() => ({ entries: [] }));
   private readonly sending = new Set<string>();
+  /** Entries that were sent and never answered. Each is seen through, or a late copy could undo the next write. */
+  private readonly inDoubt = new Set<string>();
   /** Entries that met a passing fault, and wait for the timer. */
   private readonly resting = new Set<string>();
   private failures = 0;
@@ -54,18 +56,17 @@ export class Outbox<Write extends object> {
   async load() {
     const stored = await this.options.storage.getItem(this.options.key);
     if (stored) this.store.setState({ entries: (JSON.parse(stored) as { entries: Queued<Write>[] }).entries });
+    for (const { entryId, refusal } of this.entries) if (!refusal) this.inDoubt.add(entryId);
   }
 
   /** Shows at once. Resolves when the write is stored. */
   add(write: Write) {
     const { handling, newId } = this.options;
-    const added = handling(write);
+    const entry = { ...write, entryId: newId(), queuedAt: new Date().toISOString() };
+    const added = handling(entry);
     const needless = (earlier: Queued<Write>) =>
-      !this.sending.has(earlier.entryId) && added.replaces?.(earlier) && handling(earlier).lane === added.lane;
-    return this.set([
-      ...this.entries.filter((entry) => !needless(entry)),
-      { ...write, entryId: newId(), queuedAt: new Date().toISOString() },
-    ]);
+      !this.inDoubt.has(earlier.entryId) && added.replaces?.(earlier) && handling(earlier).lane === added.lane;
+    return this.set([...this.entries.filter((earlier) => !needless(earlier)), entry]);
   }
 
   retry(entryId: string) {
@@ -116,18 +117,23 @@ export class Outbox<Write extends object> {
     const { entryId } = entry;
     const handling = this.options.handling(entry);
     this.sending.add(entryId);
+    this.inDoubt.add(entryId);
     await this.saved;
     if (this.stopped) return;
     const [outcome] = await Promise.allSettled([handling.send()]);
     this.sending.delete(entryId);
     if (this.stopped) return;
 
+    if (outcome.status === 'rejected' && isPassing(outcome.reason)) {
+      this.resting.add(entryId);
+      this.timer ??= setTimeout(() => this.drain(), backoffMs(this.failures++));
+      return;
+    }
+
+    this.inDoubt.delete(entryId);
     if (outcome.status === 'fulfilled') {
       this.failures = 0;
       await this.discard(entry);
-    } else if (isPassing(outcome.reason)) {
-      this.resting.add(entryId);
-      this.timer ??= setTimeout(() => this.drain(), backoffMs(this.failures++));
     } else if (handling.onRefused) {
       handling.onRefused(explain(outcome.reason));
       await this.discard(entry);

@@ -83,7 +83,7 @@ export async function openAccount(
     storage,
     key: outboxKey,
     newId,
-    handling: (write) => handlingOf(parts, write),
+    handling: (entry) => handlingOf(parts, entry),
     onStorageFault: () => warn(t('common.storageFull')),
   });
   await outbox.load();

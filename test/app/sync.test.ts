@@ -155,6 +155,48 @@ test('a spot, a run at it, an RSVP and a thread message, all made offline, go in
   ]);
 });
 
+test('writes that arrive after their retries and the next writes undo nothing', async () => {
+  const { crew, maya, jo, link, phone, online, offline } = await scene();
+  const [run, race, message] = [await postRun(world, maya, crew), await addRace(jo), await jo.say(crew.id, 'six')];
+  const [{ outbox }, crewId, raceId] = [phone.account, crew.id, randomUUID()];
+  const onMessage = { conversationId: crewId, messageId: message.id };
+  function write(status, crewIds, body) {
+    outbox.add({ kind: 'run.rsvp', crewId, runId: run.id, status });
+    outbox.add({ kind: 'race.update', raceId: race.id, changes: { crewIds } });
+    outbox.add({ kind: 'chat.edit', ...onMessage, body, mentions: [] });
+  }
+
+  await expect.poll(() => phone.chat(crewId)).toHaveLength(2);
+  await online();
+  link.holdRequests();
+  write('in', [crewId], 'seven');
+  outbox.add({ kind: 'race.create', raceId, race: { name: 'Oops', kind: 'road', date: '2099-01-01' } });
+  await expect.poll(link.heldConnections).toBeGreaterThanOrEqual(4);
+  await offline();
+  write('out', [], 'eight');
+  outbox.add({ kind: 'race.delete', raceId });
+  await online();
+  await expect.poll(() => outbox.entries).toEqual([]);
+
+  await link.deliverHeld();
+  expect((await jo.call(api.getRun, at(run))).rsvps).toContainEqual({ userId: jo.id, status: 'out' });
+  expect(await jo.call(api.listRaces)).toMatchObject([{ id: race.id, crewIds: [] }]);
+  expect((await jo.call(api.getMessage, at(message))).body).toBe('eight');
+});
+
+test('a write whose answer was lost doesn’t undo, when it is sent again, what another phone did since', async () => {
+  const { crew, maya, jo, link, phone, online, offline } = await scene();
+  const race = await addRace(jo);
+  link.loseAnswers();
+  await phone.account.outbox.add({ kind: 'race.update', raceId: race.id, changes: { crewIds: [crew.id] } });
+  await expect.poll(() => maya.call(api.listRaces)).toHaveLength(1);
+  await offline();
+  await jo.call(api.updateRace, at(race, { crewIds: [] }));
+  await online();
+  await expect.poll(() => phone.account.outbox.entries).toEqual([]);
+  expect(await maya.call(api.listRaces)).toEqual([]);
+});
+
 test('an RSVP that is refused is dropped, with its reason', async () => {
   const { crew, maya, phone, online, offline } = await scene();
   const run = await postRun(world, maya, crew);

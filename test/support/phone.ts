@@ -6,8 +6,8 @@ import { withChatWrites } from '../../src/stores/writes/chat';
 
 globalThis.WebSocket = WebSocket;
 
-export function memoryStorage() {
-  const items = new Map();
+export function memoryStorage(entries = []) {
+  const items = new Map(entries);
   return {
     items,
     getItem: async (key) => items.get(key) ?? null,
@@ -41,6 +41,12 @@ export async function openPhone(serverUrl, person) {
       phone.gate = await openGate(device, (text) => phone.warnings.push(text));
     },
     stop: () => phone.account?.close('everything'),
+    /** Ends the app with no warning: only what had reached storage is kept. */
+    async kill() {
+      const stored = [...device.storage.items];
+      await phone.stop();
+      device.storage = memoryStorage(stored);
+    },
     send: (conversationId, body, rest = {}) =>
       phone.account.outbox.add({
         kind: 'chat.send',

@@ -9,7 +9,7 @@ export function servePeople(serve: Serve, ctx: Context) {
   serve(api.listPeople, ({ userId }) => listPeople(ctx, userId));
   serve(api.getPerson, ({ userId, params }) => readAcquaintance(ctx, userId, params.id));
   serve(api.listBlocks, ({ userId }) => listBlocks(ctx, userId));
-  serve(api.block, ({ userId, params }) => setBlock(ctx, userId, params.id, true));
-  serve(api.unblock, ({ userId, params }) => setBlock(ctx, userId, params.id, false));
+  serve(api.block, ({ userId, params, once }) => once((ctx) => setBlock(ctx, userId, params.id, true)));
+  serve(api.unblock, ({ userId, params, once }) => once((ctx) => setBlock(ctx, userId, params.id, false)));
   serve(api.report, ({ userId, body }) => fileReport(ctx, userId, body));
 }

@@ -7,11 +7,13 @@ import type { Serve } from './serve';
 
 export function serveRaces(serve: Serve, ctx: Context) {
   serve(api.listRaces, ({ userId }) => listRaces(ctx, userId));
-  serve(api.createRace, ({ userId, body }) => createRace(ctx, userId, body));
+  serve(api.createRace, ({ userId, body, once }) => once((ctx) => createRace(ctx, userId, body)));
   serve(api.getRace, ({ userId, params }) => readRace(ctx, userId, params.id));
-  serve(api.updateRace, ({ userId, params, body }) => updateRace(ctx, userId, params.id, body));
+  serve(api.updateRace, ({ userId, params, body, once }) => once((ctx) => updateRace(ctx, userId, params.id, body)));
   serve(api.deleteRace, ({ userId, params }) => deleteRace(ctx, userId, params.id));
-  serve(api.setRaceStatus, ({ userId, params, body }) => setRaceStatus(ctx, userId, params.id, body));
-  serve(api.joinRace, ({ userId, params }) => joinRace(ctx, userId, params.id));
-  serve(api.leaveRace, ({ userId, params }) => leaveRace(ctx, userId, params.id));
+  serve(api.setRaceStatus, ({ userId, params, body, once }) =>
+    once((ctx) => setRaceStatus(ctx, userId, params.id, body)),
+  );
+  serve(api.joinRace, ({ userId, params, once }) => once((ctx) => joinRace(ctx, userId, params.id)));
+  serve(api.leaveRace, ({ userId, params, once }) => once((ctx) => leaveRace(ctx, userId, params.id)));
 }

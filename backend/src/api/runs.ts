@@ -14,8 +14,8 @@ export function serveRuns(serve: Serve, ctx: Context) {
   serve(api.listCancelledRuns, ({ userId, params }) => readCancelled(ctx, userId, params.id));
   serve(api.listPastRuns, ({ userId, params, query }) => readPastRuns(ctx, userId, params.id, query.before));
   serve(api.getRun, ({ userId, params }) => readRun(ctx, userId, params.id));
-  serve(api.updateRun, ({ userId, params, body }) => updateRun(ctx, userId, params.id, body));
+  serve(api.updateRun, ({ userId, params, body, once }) => once((ctx) => updateRun(ctx, userId, params.id, body)));
   serve(api.cancelRun, ({ userId, params, body }) => cancelRun(ctx, userId, params.id, body));
-  serve(api.setRsvp, ({ userId, params, body }) => setRsvp(ctx, userId, params.id, body.status));
+  serve(api.setRsvp, ({ userId, params, body, once }) => once((ctx) => setRsvp(ctx, userId, params.id, body.status)));
   serve(api.addToDetails, ({ userId, params, body }) => addToDetails(ctx, userId, params.id, body.messageId));
 }

@@ -1,7 +1,8 @@
-import { type Answer, type Endpoint, ProblemAnswer, type Received } from '@chatpace/contract';
+import { type Answer, type Endpoint, ProblemAnswer, type Received, WRITE_KEY_HEADER } from '@chatpace/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Context } from '../core/context';
 import { authenticate, type Caller } from '../services/accounts/sessions';
+import { type Once, onceFor } from '../services/once';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -9,7 +10,7 @@ declare module 'fastify' {
   }
 }
 
-type Call<E extends Endpoint> = Received<E> & { request: FastifyRequest } & (E extends { open: true }
+type Call<E extends Endpoint> = Received<E> & { request: FastifyRequest; once: Once } & (E extends { open: true }
     ? unknown
     : Caller);
 type Outcome<E extends Endpoint> = Answer<E> extends Record<string, never> ? unknown : Answer<E>;
@@ -43,7 +44,9 @@ export function serveOn(app: FastifyInstance, ctx: Context): Serve {
       schema: schemaOf(endpoint),
       onRequest: open ? [] : [requireCaller(ctx)],
       async handler(request, reply) {
-        const call = { ...request.caller, params: request.params, query: request.query, body: request.body, request };
+        const { caller, params, query, body, headers } = request;
+        const once = onceFor(ctx, caller?.userId, headers[WRITE_KEY_HEADER]?.toString());
+        const call = { ...caller, params, query, body, request, once };
         const outcome = await answer(call as Parameters<typeof answer>[0]);
         return reply
           .code(status)

@@ -5,6 +5,7 @@ import { toRefusal } from '../core/toRefusal';
 import { deleteMessage, editMessage, setReaction } from '../services/chat/changeMessage';
 import { sendMessage } from '../services/chat/sendMessage';
 import { markRead, showTyping } from '../services/chat/signals';
+import { onceFor } from '../services/once';
 import { type Hub, type Link, tell } from './hub';
 import { createSendQueue } from './sendQueue';
 
@@ -37,11 +38,11 @@ export function createFrameHandler(ctx: Context, hub: Hub) {
       case 'message.send':
         return sendMessage(ctx, userId, event, enqueue);
       case 'message.edit':
-        return editMessage(ctx, userId, event);
+        return onceFor(ctx, userId, event.key)((ctx) => editMessage(ctx, userId, event));
       case 'message.delete':
         return deleteMessage(ctx, userId, event.messageId);
       case 'reaction.set':
-        return setReaction(ctx, userId, event);
+        return onceFor(ctx, userId, event.key)((ctx) => setReaction(ctx, userId, event));
       case 'typing':
         return showTyping(ctx, userId, event.conversationId);
       case 'read':

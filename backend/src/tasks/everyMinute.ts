@@ -1,5 +1,6 @@
 // Every export runs once a minute, on one of the processes. Each is safe to run twice at once.
 export { sweepCodes } from '../services/accounts/codes';
+export { sweepWriteKeys } from '../services/once';
 export { sweepThrottles } from '../services/throttle';
 export { sweepPresence } from '../services/chat/presence';
 export { sendDueReminders } from '../services/notifications/sendReminders';

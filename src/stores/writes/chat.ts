@@ -16,7 +16,7 @@ export type ChatWrite = { conversationId: string } & (
   | { kind: 'chat.read'; seq: number }
 );
 
-export function handleChat(parts: AccountParts, write: ChatWrite): Handling<ChatWrite> {
+export function handleChat(parts: AccountParts, write: ChatWrite, key: string): Handling<ChatWrite> {
   const { conversationId } = write;
   // A thread has its run's id, and that run may itself still be waiting.
   const place = { lane: `chat:${conversationId}`, after: `run:${conversationId}` };
@@ -46,14 +46,14 @@ export function handleChat(parts: AccountParts, write: ChatWrite): Handling<Chat
       return {
         ...place,
         send: () =>
-          ask({ type: 'message.edit', messageId: write.messageId, body: write.body, mentions: write.mentions }),
+          ask({ type: 'message.edit', key, messageId: write.messageId, body: write.body, mentions: write.mentions }),
       };
     case 'chat.delete':
       return { ...place, send: () => ask({ type: 'message.delete', messageId: write.messageId }) };
     case 'chat.react':
       return {
         ...place,
-        send: () => ask({ type: 'reaction.set', messageId: write.messageId, emoji: write.emoji, on: write.on }),
+        send: () => ask({ type: 'reaction.set', key, messageId: write.messageId, emoji: write.emoji, on: write.on }),
         onRefused: parts.warn,
       };
     case 'chat.read':

@@ -28,5 +28,6 @@ export interface AccountTables {
   };
   signInCodes: { email: string; codeHash: string; tries: number; expiresAt: Date };
   throttles: { keyHash: string; used: number; resetsAt: Date };
+  writeKeys: { keyHash: string; usedAt: Date };
   blocks: { userId: string; blockedId: string };
 }
