@@ -42,6 +42,7 @@ export function keepWarm({ cache, queries, timelines, memory }: AccountParts) {
   }
 
   function followChats(conversations: Conversation[]) {
+    for (const { id, readSeq } of conversations) if (timelines.get(id)) timelines.markRead(id, readSeq);
     for (const { id, rev } of [...conversations].sort(byLatestMessage).slice(0, CHATS_AHEAD)) {
       if (rev !== timelines.get(id)?.cursor) void timelines.sync(id);
     }

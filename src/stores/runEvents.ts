@@ -17,7 +17,8 @@ export function patchRun({ cache, queries }: AccountParts, crewId: string, runId
   cache.patch(queries.run(crewId, runId), change);
 }
 
-export function refreshRun({ cache, queries }: AccountParts, crewId: string, runId: string) {
+export function refreshRun({ cache, queries, timelines }: AccountParts, crewId: string, runId: string) {
+  timelines.loadIfAwaited(runId);
   for (const query of [
     queries.board(crewId),
     queries.cancelled(crewId),

@@ -67,17 +67,21 @@ export class Timelines {
   receive(message: Message) {
     const id = message.conversationId;
     const timeline = this.get(id);
-    if (timeline)
-      this.set(id, {
-        ...merged(timeline, [message]),
-        cursor: timeline.cursor + Number(message.rev === timeline.cursor + 1),
-      });
-    if (timeline ? message.rev > timeline.cursor + 1 : this.syncing.has(id)) void this.sync(id);
+    if (!timeline) return this.loadIfAwaited(id);
+    const cursor = timeline.cursor + Number(message.rev === timeline.cursor + 1);
+    this.set(id, { ...merged(timeline, [message]), cursor });
+    if (message.rev > cursor) void this.sync(id);
   }
 
   markRead(id: string, seq: number) {
     const timeline = this.get(id);
-    if (timeline && seq > timeline.readSeq) this.set(id, { ...timeline, readSeq: seq });
+    if (!timeline) this.loadIfAwaited(id);
+    else if (seq > timeline.readSeq) this.set(id, { ...timeline, readSeq: seq });
+  }
+
+  /** For news of a conversation that isn't held: it outdates a page that is on its way, and a refusal that is on screen. */
+  loadIfAwaited(id: string) {
+    if (!this.get(id) && (this.syncing.has(id) || this.watched.includes(id))) void this.sync(id);
   }
 
   /** Catches up. Asked again meanwhile, it goes round once more. */
@@ -96,7 +100,7 @@ export class Timelines {
     try {
       const page = await this.call(api.listMessages, { params: { id }, query: { before } });
       const timeline = this.get(id);
-      if (timeline?.oldestSeq !== before) return;
+      if (timeline?.oldestSeq !== before || timeline.visibleFrom !== page.visibleFrom) return;
       // Events for these messages were ignored while the page was on its way, so the cursor goes back to the page's.
       const cursor = Math.min(timeline.cursor, page.rev);
       this.set(id, merged({ ...timeline, cursor, hasOlder: page.hasOlder, oldestSeq: oldestOf(page) }, page.messages));
@@ -112,8 +116,8 @@ export class Timelines {
       held?.crewId && !crewIds.includes(held.crewId) ? id : [],
     );
     for (const id of gone) this.set(id, undefined);
-    // An answer that is on its way could bring one back, and the next one is a refusal.
-    if (gone.length > 0) for (const id of this.syncing.keys()) this.behind.add(id);
+    // The server has the last word: this list may be out of date, or a page that is on its way may be.
+    for (const id of [...gone, ...this.syncing.keys()]) this.loadIfAwaited(id);
     return gone;
   }
 
@@ -128,20 +132,18 @@ export class Timelines {
   }
 
   private async syncUntilLevel(id: string, failures: number) {
-    try {
-      while (this.behind.delete(id)) await this.catchUp(id);
-      this.faults.setState({ [id]: undefined });
-    } catch (error) {
-      this.faults.setState({ [id]: error });
-      if (!isPassing(error)) this.set(id, undefined);
-      else if (!this.stopped)
-        this.retries.set(
-          id,
-          setTimeout(() => void this.sync(id, failures + 1), backoffMs(failures)),
-        );
-    } finally {
-      this.syncing.delete(id);
+    let fault: unknown;
+    while (this.behind.delete(id)) {
+      fault = await this.catchUp(id).catch((error: unknown) => error);
+      if (fault && !isPassing(fault)) this.set(id, undefined);
     }
+    this.syncing.delete(id);
+    if (isPassing(fault) && !this.stopped)
+      this.retries.set(
+        id,
+        setTimeout(() => void this.sync(id, failures + 1), backoffMs(failures)),
+      );
+    this.faults.setState({ [id]: fault });
   }
 
   private async catchUp(id: string) {
@@ -161,13 +163,15 @@ export class Timelines {
 
     const heldBefore = new Set(this.get(id)?.messages);
     const { rev, ...page } = await this.call(api.listMessages, { params: { id }, query: {} });
-    const cameMeanwhile = this.get(id)?.messages.filter((message) => !heldBefore.has(message)) ?? [];
-    this.set(
-      id,
-      merged(
-        { ...page, cursor: rev, oldestSeq: oldestOf(page) },
-        cameMeanwhile.filter((message) => message.rev > rev),
-      ),
-    );
+    const { messages = [], cursor = 0, readSeq = 0 } = this.get(id) ?? {};
+    const cameMeanwhile = messages.filter((message) => !heldBefore.has(message) && message.rev > rev);
+    const restarted = {
+      ...page,
+      cursor: rev,
+      oldestSeq: oldestOf(page),
+      readSeq: Math.max(page.readSeq, Math.min(readSeq, rev)),
+    };
+    this.set(id, merged(restarted, cameMeanwhile));
+    if (cursor > rev) this.behind.add(id);
   }
 }

@@ -197,6 +197,25 @@ test('a write whose answer was lost doesn’t undo, when it is sent again, what 
   expect(await maya.call(api.listRaces)).toEqual([]);
 });
 
+test('a thread that was opened before its run reached the server loads once it has', async () => {
+  const { crew, phone } = await scene();
+  const [{ outbox, timelines }, runId] = [phone.account, randomUUID()];
+  timelines.watch(runId);
+  await expect.poll(() => timelines.faults.getState()[runId]).toMatchObject({ code: 'not_found' });
+  outbox.add({ kind: 'run.create', crewId: crew.id, runId, run: { title: 'Loop', startsAt: world.clock.in(DAY_MS) } });
+  await expect.poll(() => timelines.get(runId)).toMatchObject({ messages: [] });
+});
+
+test('a chat that was read on another phone meanwhile opens past what was read', async () => {
+  const { crew, maya, jo, phone, online, offline, shown } = await scene();
+  const { seq } = await maya.say(crew.id, 'one');
+  await expect.poll(shown).toEqual(['one']);
+  await offline();
+  await (await jo.connect()).ask({ type: 'read', conversationId: crew.id, seq });
+  await online();
+  expect(phone.account.timelines.get(crew.id).readSeq).toBe(seq);
+});
+
 test('an RSVP that is refused is dropped, with its reason', async () => {
   const { crew, maya, phone, online, offline } = await scene();
   const run = await postRun(world, maya, crew);
