@@ -13,10 +13,17 @@ function withMessage(conversation: Conversation, message: Message, userId: strin
   };
 }
 
-function crewOfThread({ cache, queries, timelines }: AccountParts, runId: string) {
-  const holds = (crewId: string) =>
-    cache.peek(queries.run(crewId, runId)) ?? cache.peek(queries.board(crewId))?.some(({ id }) => id === runId);
-  return timelines.get(runId)?.crewId ?? cache.peek(queries.crews)?.find((crew) => holds(crew.id))?.id;
+/** A conversation that isn't listed is a thread, or is new. Any list that is on its way could hold a new one. */
+function refreshUnlisted(parts: AccountParts, id: string) {
+  const { cache, queries, timelines } = parts;
+  const crewIds = cache.peek(queries.crews)?.map((crew) => crew.id) ?? [];
+  const holdsRun = (crewId: string) =>
+    cache.peek(queries.run(crewId, id)) ?? cache.peek(queries.board(crewId))?.some((run) => run.id === id);
+  const crewId = timelines.get(id)?.crewId ?? crewIds.find(holdsRun);
+  if (crewId && crewId !== id) return refreshRun(parts, crewId, id);
+
+  cache.refresh(queries.conversations.queryKey);
+  for (const each of crewIds) refreshRun(parts, each, id);
 }
 
 /** Takes in a new or changed message, from an event or as the answer to a write. */
@@ -30,9 +37,7 @@ export function applyMessage(parts: AccountParts, message: Message) {
 
   const listed = cache.peek(queries.conversations)?.find((conversation) => conversation.id === id);
   if (!listed) {
-    const crewId = crewOfThread(parts, id);
-    if (crewId && crewId !== id) refreshRun(parts, crewId, id);
-    else cache.refresh(queries.conversations.queryKey);
+    refreshUnlisted(parts, id);
   } else if (message.rev === listed.rev + 1 && !message.deletedAt) {
     cache.patch(queries.conversations, (all) =>
       changing(all, id, (conversation) => withMessage(conversation, message, userId)),

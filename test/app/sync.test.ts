@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { api, DAY_MS, LIMITS } from '@chatpace/contract';
 import { expect, onTestFinished, test } from 'vitest';
+import { handleRun } from '../../src/stores/writes/runs';
 import { openFlakyLink } from '../support/flakyLink';
 import { openPhone } from '../support/phone';
 import { sharedWorld } from '../support/sharedWorld';
@@ -214,6 +215,38 @@ test('a chat that was read on another phone meanwhile opens past what was read',
   await (await jo.connect()).ask({ type: 'read', conversationId: crew.id, seq });
   await online();
   expect(phone.account.timelines.get(crew.id).readSeq).toBe(seq);
+});
+
+test('a thread’s count is kept up for a run that is not on the Board', async () => {
+  const { crew, maya, jo, phone, online } = await scene();
+  const run = await postRun(world, jo, crew);
+  await jo.call(api.cancelRun, at(run, {}));
+  const cancelled = () => phone.account.cache.peek(phone.account.queries.cancelled(crew.id));
+  await expect.poll(cancelled).toHaveLength(1);
+  await online();
+  await maya.say(run.id, 'a shame');
+  await expect.poll(cancelled).toMatchObject([{ threadCount: 1 }]);
+});
+
+test('of the read markers queued offline, the furthest is sent', async () => {
+  const { crew, maya, jo, phone, online, offline } = await scene();
+  for (const body of ['one', 'two', 'three']) await maya.say(crew.id, body);
+  await offline();
+  for (const seq of [1, 3, 2]) phone.account.outbox.add({ kind: 'chat.read', conversationId: crew.id, seq });
+  await online();
+  await expect.poll(() => jo.call(api.getConversation, at(crew))).toMatchObject({ readSeq: 3 });
+});
+
+test('a run’s answer that comes after a removal leaves nothing of the crew on the phone', async () => {
+  const { crew, maya, jo, phone, stored } = await scene();
+  const run = await postRun(world, jo, crew, { title: 'secret run' });
+  await maya.call(api.removeMember, { params: { id: crew.id, userId: jo.id } });
+  await expect.poll(stored).not.toContain(crew.id);
+  await handleRun(
+    { ...phone.account, call: async () => run },
+    { kind: 'run.cancel', crewId: crew.id, runId: run.id },
+  ).send();
+  expect(await stored()).not.toContain('secret');
 });
 
 test('an RSVP that is refused is dropped, with its reason', async () => {

@@ -61,7 +61,7 @@ export function handleChat(parts: AccountParts, write: ChatWrite, key: string): 
         lane: `read:${conversationId}`,
         send: () =>
           ask({ type: 'read', conversationId, seq: write.seq }).then(() => applyRead(parts, conversationId, write.seq)),
-        replaces: () => true,
+        replaces: (earlier) => earlier.kind === 'chat.read' && earlier.seq <= write.seq,
         onRefused: () => undefined,
       };
   }

@@ -30,6 +30,8 @@ export function handleRun(parts: AccountParts, write: RunWrite): Handling<RunWri
   const params = { id: runId };
 
   function keep(run: Run) {
+    // The answer can come after the crew was cleared from the phone.
+    if (cache.peek(queries.crews)?.every(({ id }) => id !== crewId)) return;
     cache.patch(queries.board(crewId), (runs) => boardOrder(including(runs, run), 0));
     cache.client.setQueryData(queries.run(crewId, runId).queryKey, run);
     refreshRun(parts, crewId, runId);
