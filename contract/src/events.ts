@@ -56,7 +56,7 @@ export const ServerEvent = z.discriminatedUnion('type', [
   frame('crew.changed', { crewId: Id }),
   /** The user is no longer in it. */
   frame('crew.gone', { crewId: Id }),
-  /** Direct messages became writable or read-only. */
+  /** Direct messages were started, or became writable or read-only. */
   frame('conversation.changed', { conversationId: Id }),
   /** Their account was deleted. */
   frame('person.gone', { userId: Id }),

@@ -39,6 +39,8 @@ export const tell = (wire: Wire, event: ServerEvent) => write(wire, encode(event
 /** This process's signed-in sockets, by user. It has no rooms: each event comes with its recipients. */
 export class Hub {
   readonly processId = randomUUID();
+  /** The messages that this process is writing, until it has delivered them. */
+  writing = Promise.resolve();
   private readonly links = new Map<string, Set<Link>>();
 
   userIds = () => [...this.links.keys()];

@@ -42,7 +42,7 @@ export function createSendQueue(ctx: Context, hub: Hub) {
   }
 
   async function drain() {
-    while (waiting.length > 0) await flush(waiting.splice(0, MESSAGES_PER_STATEMENT));
+    while (waiting.length > 0) await (hub.writing = flush(waiting.splice(0, MESSAGES_PER_STATEMENT)));
     draining = false;
   }
 

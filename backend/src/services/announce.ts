@@ -1,15 +1,21 @@
 import type { ServerEvent } from '@chatpace/contract';
 import { sql } from 'kysely';
 import type { Context } from '../core/context';
-import { memberIdsOf } from './access/crews';
 
 export const BULLETIN_CHANNEL = 'chatpace';
 
 export type MessageEventType = 'message.new' | 'message.updated' | 'reaction';
 
+/** Groups are looked up after the commit, so that they hold whoever joined while the write was under way. */
+export interface Audience {
+  to?: string[];
+  membersOf?: string[];
+  knowing?: string;
+}
+
 /** What one server process tells all of them, itself included. */
 export type Bulletin =
-  | { to: string[]; event: ServerEvent }
+  | (Audience & { event: ServerEvent })
   | { messageIds: string[]; type: MessageEventType; deliveredBy?: string | null }
   | { endedSessions: string[] };
 
@@ -29,9 +35,16 @@ async function publish({ db }: Context, ids: string[], toBulletin: (ids: string[
 export const announce = (ctx: Context, userIds: Iterable<string>, event: ServerEvent) =>
   publish(ctx, [...new Set(userIds)], (to) => ({ to, event }));
 
-export async function announceToCrew(ctx: Context, crewId: string, event: ServerEvent) {
-  await announce(ctx, await memberIdsOf(ctx, crewId), event);
-}
+export const announceToCrew = (ctx: Context, crewId: string, event: ServerEvent) =>
+  publish(ctx, [crewId], (membersOf) => ({ membersOf, event }));
+
+export const announceToUserAndCrews = (ctx: Context, userId: string, crewIds: string[], event: ServerEvent) =>
+  crewIds.length === 0
+    ? announce(ctx, [userId], event)
+    : publish(ctx, crewIds, (membersOf) => ({ to: [userId], membersOf, event }));
+
+export const announceToThoseWhoKnow = (ctx: Context, userId: string, event: ServerEvent) =>
+  publish(ctx, [userId], ([knowing]) => ({ knowing, event }));
 
 /** A message can outgrow a NOTIFY, so each process is sent its id and reads it, with who may see it. */
 export const announceMessage = (ctx: Context, messageId: string, type: MessageEventType) =>

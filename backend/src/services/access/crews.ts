@@ -1,5 +1,6 @@
 import type { Context } from '../../core/context';
 import { notFound, Refusal } from '../../core/refusal';
+import { anyOf } from '../../db/expressions';
 
 /** A member's place in a crew. */
 export interface Standing {
@@ -41,7 +42,7 @@ export function requireCreatorOrOwner({ userId, ownerId }: Standing, createdBy: 
   if (userId !== createdBy && userId !== ownerId) throw new Refusal('not_allowed');
 }
 
-export async function memberIdsOf({ db }: Context, crewId: string) {
-  const rows = await db.selectFrom('memberships').select('userId').where('crewId', '=', crewId).execute();
+export async function memberIdsOf({ db }: Context, crewIds: string[]) {
+  const rows = await db.selectFrom('memberships').select('userId').where('crewId', '=', anyOf(crewIds)).execute();
   return rows.map((row) => row.userId);
 }

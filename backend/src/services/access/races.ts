@@ -36,14 +36,3 @@ export function requireRaceViewer({ db }: Context, userId: string, raceId: strin
 export async function requireRaceOwner(ctx: Context, userId: string, raceId: string) {
   if ((await requireRaceViewer(ctx, userId, raceId)).ownerId !== userId) throw new Refusal('not_allowed');
 }
-
-export async function raceViewerIds({ db }: Context, raceId: string) {
-  const rows = await db
-    .selectFrom('raceShares')
-    .innerJoin('memberships', 'memberships.crewId', 'raceShares.crewId')
-    .select('userId')
-    .where('raceId', '=', raceId)
-    .union(db.selectFrom('races').select('ownerId as userId').where('id', '=', raceId))
-    .execute();
-  return rows.map((row) => row.userId);
-}

@@ -2,9 +2,8 @@ import type { MeChanges } from '@chatpace/contract';
 import { atomically, type Context } from '../../core/context';
 import { queueJobs } from '../../core/jobs';
 import { notFound } from '../../core/refusal';
-import { idsOfThoseWhoKnow } from '../access/people';
 import { requireUploader } from '../access/photos';
-import { announce } from '../announce';
+import { announce, announceToThoseWhoKnow } from '../announce';
 import { planReminders } from '../notifications/planReminders';
 import { toPerson } from '../people/readPeople';
 import { erasePhotoJob } from '../photos/releasePhotos';
@@ -34,7 +33,7 @@ export function updateMe(outer: Context, userId: string, changes: MeChanges) {
     const newAvatar = user.avatarId !== before.avatarId;
     if (newAvatar && before.avatarId) await queueJobs(ctx, erasePhotoJob, [{ photoId: before.avatarId }]);
     if (newAvatar || user.displayName !== before.displayName) {
-      await announce(ctx, await idsOfThoseWhoKnow(ctx, userId), { type: 'person.changed', person: toPerson(user) });
+      await announceToThoseWhoKnow(ctx, userId, { type: 'person.changed', person: toPerson(user) });
     }
     await announce(ctx, [userId], { type: 'me.changed' });
     return toMe(user);

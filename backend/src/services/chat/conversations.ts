@@ -6,6 +6,7 @@ import { notFound, Refusal } from '../../core/refusal';
 import { anyOf } from '../../db/expressions';
 import { inView, requireWritable } from '../access/conversations';
 import { requireAcquaintance } from '../access/people';
+import { announce } from '../announce';
 import { reactionsColumn, toMessage } from './toMessage';
 
 async function describe({ db }: Context, userId: string, ids: string[]): Promise<Conversation[]> {
@@ -93,6 +94,7 @@ export function openDm(outer: Context, userId: string, peerId: string) {
       .execute();
     const conversation = await readConversation(ctx, userId, conversationId);
     requireWritable(conversation);
+    await announce(ctx, [userId, peerId], { type: 'conversation.changed', conversationId });
     return conversation;
   });
 }

@@ -1,7 +1,7 @@
 import { atomically, type Context } from '../../core/context';
 import { Refusal } from '../../core/refusal';
-import { requireOwner } from '../access/crews';
-import { announceToCrew } from '../announce';
+import { memberIdsOf, requireOwner } from '../access/crews';
+import { announce } from '../announce';
 import { releasePhotos } from '../photos/releasePhotos';
 import { readCrew } from './readCrews';
 
@@ -19,7 +19,7 @@ export function deleteCrew(outer: Context, userId: string, crewId: string, typed
       .where((eb) => eb.and({ crewId, kind: 'photo' }))
       .execute();
     await releasePhotos(ctx, photos);
-    await announceToCrew(ctx, crewId, { type: 'crew.gone', crewId });
+    await announce(ctx, await memberIdsOf(ctx, [crewId]), { type: 'crew.gone', crewId });
     await ctx.db.deleteFrom('crews').where('id', '=', crewId).execute();
   });
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { NewRace, RaceChanges } from '@chatpace/contract';
 import { atomically, type Context } from '../../core/context';
 import { requireMember } from '../access/crews';
-import { raceViewerIds, requireRaceOwner } from '../access/races';
+import { requireRaceOwner } from '../access/races';
 import { postCard } from '../chat/writeMessages';
 import { announceRace } from './announceRace';
 import { readRace } from './readRaces';
@@ -46,14 +46,15 @@ export function createRace(outer: Context, userId: string, { id = randomUUID(), 
 export function updateRace(outer: Context, userId: string, raceId: string, { crewIds, ...fields }: RaceChanges) {
   return atomically(outer, async (ctx) => {
     await requireRaceOwner(ctx, userId, raceId);
-    const viewers = await raceViewerIds(ctx, raceId);
+    // Crews that are about to lose the race hear of it too.
+    if (crewIds) await announceRace(ctx, raceId);
     await ctx.db
       .updateTable('races')
       .set({ ...fields, stampAnnounced: false })
       .where('id', '=', raceId)
       .execute();
     if (crewIds) await share(ctx, userId, raceId, crewIds);
-    await announceRace(ctx, raceId, viewers);
+    await announceRace(ctx, raceId);
     return readRace(ctx, userId, raceId);
   });
 }
