@@ -38,6 +38,7 @@ export async function up(db: Kysely<unknown>) {
     );
     create index on runs (crew_id, starts_at, id);
     create index on runs (starts_at) where state = 'upcoming';
+    create index on runs (series_id, starts_at) where state = 'upcoming';
     create index on runs (created_by);
 
     create table rsvps (

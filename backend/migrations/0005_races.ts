@@ -15,6 +15,7 @@ export async function up(db: Kysely<unknown>) {
       stamp_announced boolean not null default false
     );
     create index on races (owner_id);
+    create index on races (date) where not stamp_announced;
 
     create table race_participants (
       race_id uuid not null references races on delete cascade,

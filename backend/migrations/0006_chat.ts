@@ -76,6 +76,7 @@ export async function up(db: Kysely<unknown>) {
     create index on messages (conversation_id, rev);
     create index on messages (sender_id);
     create index on messages (ref_id) where ref_id is not null;
+    create index on messages (conversation_id, seq) where kind = 'photo';
     create index on messages (media_url) where kind = 'photo';
 
     -- What a foreign key would do for the id in media_url, so that a photo is never erased while it is being sent.

@@ -1,7 +1,8 @@
 import { LIMITS, MINUTE_MS } from '@chatpace/contract';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest, LogController } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import type { ZodType } from 'zod';
 import { notFound } from './core/refusal';
 import type { Settings } from './core/settings';
 import { toRefusal } from './core/toRefusal';
@@ -24,6 +25,13 @@ function endLingering(app: FastifyInstance) {
   });
 }
 
+/** Checks an answer, and strips what its schema does not name. Zod parses in under half the time that it encodes. */
+const serializerOf = (schema: ZodType) => (answer: unknown) => {
+  const { data, error } = schema.safeParse(answer);
+  if (error) throw new Error('An answer does not match its schema', { cause: error });
+  return JSON.stringify(data);
+};
+
 /** Fastify with our limits, logging and error answers, and no routes yet. */
 export async function createHttp(settings: Settings) {
   const app = Fastify({
@@ -36,7 +44,7 @@ export async function createHttp(settings: Settings) {
     frameworkErrors: refuse,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler<ZodType>(({ schema }) => serializerOf(schema));
   app.setErrorHandler(refuse);
   app.setNotFoundHandler((request, reply) => refuse(notFound(), request, reply));
   app.decorateRequest('caller', null);

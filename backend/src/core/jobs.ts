@@ -14,10 +14,13 @@ export interface Job<Payload> {
 export async function queueJobs<Payload>({ db }: Context, job: Job<Payload>, payloads: Payload[], delayMs = 0) {
   if (payloads.length === 0) return;
   await sql`
-    select graphile_worker.add_job(
-      ${job.name}, payload, max_attempts => ${job.maxAttempts}, run_at => now() + ${delayMs} * interval '1 ms'
-    )
-    from json_array_elements(${JSON.stringify(payloads)}) as payload
+    select from graphile_worker.add_jobs(array(
+      select json_populate_record(null::graphile_worker.job_spec, json_build_object(
+        'identifier', ${job.name}::text, 'payload', payload, 'max_attempts', ${job.maxAttempts}::integer,
+        'run_at', now() + ${delayMs} * interval '1 ms'
+      ))
+      from json_array_elements(${JSON.stringify(payloads)}) as payload
+    ))
   `.execute(db);
 }
 

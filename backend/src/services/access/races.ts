@@ -21,6 +21,7 @@ export const participantSeenBy = (userId: string) => sql<boolean>`(
   race_participants.user_id = ${userId} or exists (
     select from memberships theirs
     where theirs.user_id = race_participants.user_id and theirs.crew_id = any(${sharesSeenBy(userId)})
+    offset 0
   )
 )`;
 

@@ -11,7 +11,12 @@ import { reactionsColumn, toMessage } from './toMessage';
 
 async function describe({ db }: Context, userId: string, ids: string[]): Promise<Conversation[]> {
   const readSeq = sql<number>`coalesce(read_markers.seq, 0)`;
-  const seen = sql`from messages where messages.conversation_id = conversations.id and ${inView}`;
+  // Hidden messages are the oldest, so they are dropped after the limit, and never walked through.
+  const newest = (count: number, which = sql`true`) => sql`(
+    select id, created_at from messages where conversation_id = conversations.id and ${which}
+    order by seq desc limit ${count}
+  ) messages where ${inView}`;
+  const unread = sql`messages.seq > ${readSeq} and sender_id is distinct from ${userId} and deleted_at is null`;
   const rows = await db
     .selectFrom('conversationMembers')
     .innerJoin('conversations', 'conversations.id', 'conversationMembers.conversationId')
@@ -25,11 +30,8 @@ async function describe({ db }: Context, userId: string, ids: string[]): Promise
       sql<string[]>`array(select user_id from dm_sides where conversation_id = conversations.id order by user_id)`.as(
         'memberIds',
       ),
-      sql<string | null>`(select id ${seen} order by messages.seq desc limit 1)`.as('lastId'),
-      sql<number>`(select count(*) from (
-        select ${seen} and messages.seq > ${readSeq} and sender_id is distinct from ${userId} and deleted_at is null
-        order by messages.seq desc limit ${LIMITS.unread}
-      ) unread)`.as('unreadCount'),
+      sql<string | null>`(select id from ${newest(1)})`.as('lastId'),
+      sql<number>`(select count(*) from ${newest(LIMITS.unread, unread)})`.as('unreadCount'),
     ])
     .where('conversationMembers.userId', '=', userId)
     .where('conversationMembers.conversationId', '=', anyOf(ids))

@@ -14,14 +14,16 @@ async function openHistory(ctx: Context, userId: string, conversationId: string)
       .where((eb) => eb.and({ conversationId, userId }))
       .executeTakeFirst(),
   ]);
-  const all = ctx.db
+  const messages = ctx.db
     .selectFrom('messages')
     .selectAll()
     .select(reactionsColumn)
     .where('conversationId', '=', conversationId);
   return {
     about: { rev, crewId, visibleFrom: visibleFrom?.toISOString() ?? null, readSeq: marker?.seq ?? 0 },
-    messages: visibleFrom ? all.where('createdAt', '>=', visibleFrom) : all,
+    messages,
+    // Hidden messages are the oldest, so they are dropped after the limit: a query that left them out would walk them all.
+    isSeen: (row?: { createdAt: Date }) => row !== undefined && (!visibleFrom || row.createdAt >= visibleFrom),
   };
 }
 
@@ -31,7 +33,7 @@ export async function readPage(
   conversationId: string,
   { before, photosOnly = false }: { before?: number; photosOnly?: boolean },
 ): Promise<MessagePage> {
-  const { about, messages } = await openHistory(ctx, userId, conversationId);
+  const { about, messages, isSeen } = await openHistory(ctx, userId, conversationId);
   const rows = await messages
     .where('seq', '<', before ?? about.rev + 1)
     .$if(photosOnly, (query) => query.where('kind', '=', 'photo').where('deletedAt', 'is', null))
@@ -40,8 +42,8 @@ export async function readPage(
     .execute();
   return {
     ...about,
-    messages: rows.slice(0, LIMITS.messagePage).reverse().map(toMessage),
-    hasOlder: rows.length > LIMITS.messagePage,
+    messages: rows.slice(0, LIMITS.messagePage).filter(isSeen).reverse().map(toMessage),
+    hasOlder: isSeen(rows[LIMITS.messagePage]),
   };
 }
 
@@ -51,7 +53,7 @@ export async function readChanges(
   conversationId: string,
   after: number,
 ): Promise<CatchUp> {
-  const { about, messages } = await openHistory(ctx, userId, conversationId);
+  const { about, messages, isSeen } = await openHistory(ctx, userId, conversationId);
   const rows = await messages
     .where('rev', '>', after)
     .orderBy('rev')
@@ -59,7 +61,8 @@ export async function readChanges(
     .execute();
   // A cursor above the counter comes from before the database was restored from a backup.
   const tooFar = rows.length > LIMITS.catchUp || after > about.rev;
-  return { ...about, tooFar, messages: tooFar ? [] : rows.sort((a, b) => a.seq - b.seq).map(toMessage) };
+  const changed = tooFar ? [] : rows.filter(isSeen);
+  return { ...about, tooFar, messages: changed.sort((a, b) => a.seq - b.seq).map(toMessage) };
 }
 
 export async function readMessage({ db }: Context, userId: string, messageId: string) {
