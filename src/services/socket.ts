@@ -25,6 +25,8 @@ export class LiveSocket {
   private failures = 0;
   private lastRef = 0;
   private readonly asked = new Map<number | undefined, Asked>();
+  /** Events that overtook `ready`. What it says may be older than they are, so they are handed on after it. */
+  private early: ServerEvent[] = [];
   /** Whichever comes next: giving up on a connection, a ping, or another try. */
   private timer?: ReturnType<typeof setTimeout>;
 
@@ -96,13 +98,15 @@ export class LiveSocket {
       this.failures = 0;
       this.schedule(() => this.ping(), PING_MS);
     }
-    this.options.onEvent(event);
+    if (!this.ready) this.early.push(event);
+    else for (const each of [event, ...this.early.splice(0)]) this.options.onEvent(each);
   }
 
   private hangUp() {
     const { socket } = this;
     this.socket = null;
     this.ready = false;
+    this.early = [];
     socket?.close();
     clearTimeout(this.timer);
     for (const { reject, deadline } of this.asked.values()) {

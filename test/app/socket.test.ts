@@ -22,6 +22,22 @@ test('a frame gets its answer, and its event goes to the app', async () => {
   expect(listeners.onEvent).toHaveBeenLastCalledWith({ type: 'message.new', message });
 });
 
+test('an event that overtakes `ready` is handed on after it', async () => {
+  const presence = { type: 'presence', userId: 'jo', online: true };
+  vi.stubGlobal(
+    'WebSocket',
+    class extends server.WebSocket {
+      send(data) {
+        this.hear(presence);
+        super.send(data);
+      }
+    },
+  );
+  socket.wake();
+  await vi.advanceTimersByTimeAsync(0);
+  expect(listeners.onEvent.mock.calls.flat()).toEqual([{ type: 'ready', online: [] }, presence]);
+});
+
 test('it backs off while the server is away, and comes back at once when woken', async () => {
   server.reachable = false;
   socket.wake();
