@@ -138,7 +138,7 @@ test.each([LIMITS.messagePage + 20, LIMITS.catchUp + 20])(
   },
 );
 
-test('a spot, a run at it, an RSVP and a thread message, all made offline, go in that order', async () => {
+test('a spot, a run at it, an RSVP, a thread message and its Add to details, all made offline, go in that order', async () => {
   const { crew, maya, jo, phone, online, offline } = await scene();
   const [crewId, spotId, runId] = [crew.id, randomUUID(), randomUUID()];
   await offline();
@@ -147,12 +147,18 @@ test('a spot, a run at it, an RSVP and a thread message, all made offline, go in
   outbox.add({ kind: 'run.create', crewId, runId, run: { title: 'Loop', spotId, startsAt: world.clock.in(DAY_MS) } });
   for (const status of ['out', 'considering']) outbox.add({ kind: 'run.rsvp', crewId, runId, status });
   await phone.send(runId, 'bring lights');
-  expect(outbox.entries).toHaveLength(4);
+  outbox.add({ kind: 'run.addToDetails', crewId, runId, messageId: phone.chat(runId)[0].id });
+  expect(outbox.entries).toHaveLength(5);
 
   await online();
   await expect.poll(() => outbox.entries).toEqual([]);
   expect(await maya.call(api.getBoard, at(crew))).toMatchObject([
-    { spot: { name: 'Gate' }, rsvps: [{ userId: jo.id, status: 'considering' }], threadCount: 1 },
+    {
+      spot: { name: 'Gate' },
+      rsvps: [{ userId: jo.id, status: 'considering' }],
+      threadCount: 1,
+      details: '— Jo: bring lights',
+    },
   ]);
 });
 

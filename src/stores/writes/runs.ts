@@ -54,7 +54,11 @@ export function handleRun(parts: AccountParts, write: RunWrite): Handling<RunWri
     case 'run.cancel':
       return { lane, send: () => call(api.cancelRun, { params, body: write.cancellation }).then(keep) };
     case 'run.addToDetails':
-      return { lane, send: () => call(api.addToDetails, { params, body: { messageId: write.messageId } }).then(keep) };
+      return {
+        lane,
+        after: `chat:${runId}`,
+        send: () => call(api.addToDetails, { params, body: { messageId: write.messageId } }).then(keep),
+      };
     case 'run.rsvp': {
       const { status } = write;
       return {
