@@ -1,15 +1,17 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { api } from '@chatpace/contract';
-import { isPassing } from '../../src/services/failure';
+import { isPassing, offline } from '../../src/services/failure';
 import { createCall } from '../../src/services/http';
 
-const TRIES = 200;
+const TRIES = 1000;
 
 /** These can't wait in the outbox, so the person tries again until one of the servers answers. */
 async function insist(servers, person, endpoint, input) {
   for (let tries = 1; ; tries++) {
     try {
-      return await createCall(servers[tries % servers.length].url, person.token)(endpoint, input);
+      const { url } = servers[tries % servers.length];
+      if (!url) throw offline();
+      return await createCall(url, person.token)(endpoint, input);
     } catch (error) {
       if (!isPassing(error) || tries === TRIES) throw error;
       await sleep(50);

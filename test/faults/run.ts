@@ -12,7 +12,7 @@ import { startServers } from './servers';
 
 const NO_RATE_LIMITS = { REQUESTS_PER_MINUTE: '10000000', FRAMES_PER_MINUTE: '10000000' };
 /** Several times the app's longest wait between tries. */
-const SETTLE_MS = Number(process.env.SETTLE ?? 60_000);
+const SETTLE_MS = 60_000;
 /** People slow down once this many writes are waiting, so that a slow machine is not simply flooded. */
 const BACKLOG = 150;
 

@@ -25,7 +25,10 @@ async function startServer(world, name) {
           if (url) resolve((server.url = url));
         });
       }),
-    kill: async () => child.kill('SIGKILL') && once(child, 'close'),
+    async kill() {
+      server.url = null;
+      if (child.kill('SIGKILL')) await once(child, 'close');
+    },
     /** Ends those of its database connections whose last statement is like this. */
     endConnections: (statement) =>
       sql`

@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 /**
  * A loopback proxy in front of the test's own servers, whose connections can be cut, slowed or made to lose answers.
- * `target` is a server's address, or a function that gives one for each connection.
+ * `target` is a server's address, or a function that gives one for each connection, or null to refuse it.
  */
 export async function openFlakyLink(target) {
   const open = new Set();
@@ -14,9 +14,9 @@ export async function openFlakyLink(target) {
   let lagMs;
 
   const proxy = createServer({ noDelay: true }, (near) => {
-    if (mode === 'down') return near.destroy();
-    const { port } = new URL(typeof target === 'function' ? target() : target);
-    const far = connect({ host: '127.0.0.1', port, noDelay: true });
+    const url = typeof target === 'function' ? target() : target;
+    if (mode === 'down' || !url) return near.destroy();
+    const far = connect({ host: '127.0.0.1', port: new URL(url).port, noDelay: true });
     let answers = Promise.resolve();
     open.add(near);
 
