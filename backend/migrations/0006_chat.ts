@@ -30,9 +30,9 @@ export async function up(db: Kysely<unknown>) {
       select c.id as conversation_id, m.user_id, m.visible_from, true as writable
       from conversations c
       join memberships m on m.crew_id = c.crew_id
-      where m.visible_from is null or c.run_id is null or (
-        select state = 'upcoming' or coalesce(cancelled_at, starts_at) >= m.visible_from from runs where id = c.run_id
-      )
+      left join runs r on r.id = c.run_id
+      where m.visible_from is null or c.run_id is null
+        or r.state = 'upcoming' or coalesce(r.cancelled_at, r.starts_at) >= m.visible_from
       union all
       select d.conversation_id, d.user_id, null::timestamptz,
         exists (

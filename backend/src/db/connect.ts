@@ -8,6 +8,8 @@ export type Row<T extends keyof Tables> = Selectable<Tables[T]>;
 
 export const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 10_000;
+/** Our queries are short look-ups. By default PostgreSQL would spend longer compiling them, or scan as if on a spinning disk. */
+const PLANNER_SETTINGS = '-c jit=off -c random_page_cost=1.1';
 
 export function openPool(connectionString: string, onFault: (error: Error) => void) {
   const types = new pg.TypeOverrides();
@@ -20,8 +22,7 @@ export function openPool(connectionString: string, onFault: (error: Error) => vo
     types,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    // Compiling a plan takes PostgreSQL far longer than running any of ours.
-    options: '-c jit=off',
+    options: PLANNER_SETTINGS,
   });
   // A connection that PostgreSQL ends emits an error, idle or not. Unheard, it would end the process.
   pool.on('error', onFault);
