@@ -47,7 +47,8 @@ export async function registerRealtime(app: FastifyInstance, ctx: Context) {
 
   function accept(wire: Wire) {
     const { socket } = wire;
-    const deadline = setTimeout(() => socket.close(CLOSE_REFUSED + 408, 'No token came'), TOKEN_WITHIN_MS).unref();
+    // Held by its number, so that the socket does not keep a spent timer.
+    const deadline = +setTimeout(() => socket.close(CLOSE_REFUSED + 408, 'No token came'), TOKEN_WITHIN_MS).unref();
     let admitted: Promise<Link | void> | undefined;
 
     socket.on('message', (data: Buffer) => {
