@@ -49,6 +49,10 @@ test.each(['press', 'poiClick'])('a %s gives its place, and the pin put there do
   expect(onPressPlace.mock.calls).toEqual([[{ lat: track.lat, lng: track.lng }]]);
   screen.rerender(<PinMap label="Spots" pins={[track]} />);
   expect(map().props.region).toEqual(region);
+
+  const pasted = { id: 'c', name: 'Trailhead', lat: 45.3, lng: -121.7 };
+  screen.rerender(<PinMap label="Spots" pins={[track, pasted]} />);
+  expect(shows(pasted)).toBe(true);
 });
 
 test('a press on a pin gives its id', () => {

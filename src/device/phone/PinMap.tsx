@@ -18,17 +18,17 @@ export function PinMap({ label, pins, around, onPressPlace, onPressPin }: PinMap
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
-  const [tap, setTap] = useState<Place & { region: Region }>();
+  const [tap, setTap] = useState<{ region: Region; places: Place[] }>();
 
   // The map moves only when this changes. A pin that a tap put down is in view already, at the user's own zoom.
   const region =
-    tap && pins.some(({ lat, lng }) => lat === tap.lat && lng === tap.lng)
+    tap && pins.every((pin) => tap.places.some(({ lat, lng }) => lat === pin.lat && lng === pin.lng))
       ? tap.region
       : regionAround(pins.length === 0 && around ? [around] : pins);
 
   function press({ nativeEvent: { coordinate } }: MapPressEvent | PoiClickEvent) {
     const place = { lat: coordinate.latitude, lng: coordinate.longitude };
-    setTap({ ...place, region });
+    setTap({ region, places: [...pins, place] });
     onPressPlace?.(place);
   }
 
