@@ -32,7 +32,12 @@ export const Me = Choices.extend({
 });
 export type Me = z.infer<typeof Me>;
 
-export const MeChanges = Choices.extend({ displayName: DisplayName, avatarId: Id.nullable() }).partial();
+export const MeChanges = Choices.extend({
+  displayName: DisplayName,
+  avatarId: Id.nullable(),
+  /** Becomes `timeZone`, unless the user has picked one. */
+  deviceTimeZone: ZoneName,
+}).partial();
 export type MeChanges = z.infer<typeof MeChanges>;
 
 export const accountRoutes = {

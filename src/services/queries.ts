@@ -5,7 +5,7 @@ import type { Call } from './http';
 export type Queries = ReturnType<typeof defineQueries>;
 
 /** Fetched each time that it is shown, and never stored on the phone. */
-const FLEETING = { staleTime: 0, gcTime: MINUTE_MS, meta: { fleeting: true } };
+export const FLEETING = { staleTime: 0, gcTime: MINUTE_MS, meta: { fleeting: true } };
 
 /** Everything that belongs to a crew has a key that starts with this, so that it can go with the crew. */
 export const crewKey = (crewId: string) => ['crew', crewId];

@@ -102,6 +102,13 @@ export async function openAccount(
     outbox,
     newId,
     wake,
+    /** For a Retry button, or a pull to refresh. */
+    tryAgain: () => {
+      liveness.store.setState({ slow: false });
+      wake();
+      cache.refresh();
+      timelines.syncWatched();
+    },
     /** For when the app may be about to be ended. */
     save: shelf.flush,
     /** Where a photo or a GIF is, and what lets this user read it. */

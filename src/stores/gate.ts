@@ -17,6 +17,7 @@ interface PhoneChoices {
   appearance: (typeof APPEARANCES)[number];
   /** Waits here through installing, signing in and the name step. */
   invite: Invite | null;
+  linkedRunId: string | null;
   referrerRead: boolean;
 }
 
@@ -63,7 +64,12 @@ export async function openGate(device: SyncDevice & Pick<Device, 'secrets'>, war
   }
 
   const [choices, stored] = await Promise.all([
-    openStoredState<PhoneChoices>(storage, 'phone', { appearance: 'system', invite: null, referrerRead: false }),
+    openStoredState<PhoneChoices>(storage, 'phone', {
+      appearance: 'system',
+      invite: null,
+      linkedRunId: null,
+      referrerRead: false,
+    }),
     readSecret<Credentials>(CREDENTIALS),
   ]);
   if (stored) await enter(stored);

@@ -53,9 +53,9 @@ export class Timelines {
   get = (id: string) => this.store.getState()[id];
 
   /** Keeps a conversation up to date while it is on screen. Returns how to stop. */
-  watch(id: string) {
+  watch(id: string, onCaughtUp?: () => void) {
     this.watched.push(id);
-    void this.sync(id);
+    void this.sync(id).then(onCaughtUp);
     return () => void this.watched.splice(this.watched.indexOf(id), 1);
   }
 

@@ -1,4 +1,6 @@
-import type { Units } from '@chatpace/contract';
+import { Kilometres, type Units } from '@chatpace/contract';
+import { t } from 'i18next';
+import { z } from 'zod';
 
 const KM_PER = { km: 1, mi: 1.609344 } as const;
 
@@ -16,3 +18,14 @@ export function readDistance(typed: string, units: Units) {
   const typedUnits = unit?.startsWith('k') ? 'km' : 'mi';
   return Number((Number(figure.replace(',', '.')) * KM_PER[unit ? typedUnits : units]).toFixed(6));
 }
+
+/** What a distance field starts with. */
+export const distanceText = (km: number | null | undefined, units: Units) => (km ? String(inUnits(km, units)) : '');
+
+/** Checks a distance field. Text that is left as it was keeps the exact distance that it was rounded from. */
+export const typedDistance = (units: Units, storedKm: number | null = null) =>
+  z.string().transform((typed, check) => {
+    const km = typed === distanceText(storedKm, units) ? storedKm : readDistance(typed, units);
+    if (km !== null && !Kilometres.safeParse(km).success) check.addIssue(t('common.notDistance'));
+    return km;
+  });

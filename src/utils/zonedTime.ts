@@ -58,3 +58,5 @@ export function momentOf(wall: WallClock, timeZone: string) {
   const [before, after] = [withOffsetAt(wanted - DAY_MS), withOffsetAt(wanted + DAY_MS)];
   return new Date([before, after].find((moment) => asIfUtc(wallClock(moment, timeZone)) === wanted) ?? before);
 }
+
+export const dayOf = (moment: Moment, timeZone: string) => wallClock(moment, timeZone).day;

@@ -1,3 +1,12 @@
+export { default as chat } from './chat.json';
 export { default as common } from './common.json';
+export { default as crews } from './crews.json';
 export { default as device } from './device.json';
+export { default as mutes } from './mutes.json';
+export { default as people } from './people.json';
+export { default as profile } from './profile.json';
 export { default as raceArt } from './raceArt.json';
+export { default as races } from './races.json';
+export { default as runs } from './runs.json';
+export { default as signIn } from './signIn.json';
+export { default as spots } from './spots.json';

@@ -10,7 +10,7 @@ import { erasePhotoJob } from '../photos/releasePhotos';
 import { reviewStamps } from '../races/stamps';
 import { toMe } from './readMe';
 
-export function updateMe(outer: Context, userId: string, changes: MeChanges) {
+export function updateMe(outer: Context, userId: string, { deviceTimeZone, ...changes }: MeChanges) {
   return atomically(outer, async (ctx) => {
     const before = await ctx.db
       .selectFrom('users')
@@ -21,7 +21,7 @@ export function updateMe(outer: Context, userId: string, changes: MeChanges) {
     if (changes.avatarId) await requireUploader(ctx, userId, changes.avatarId);
     const user = await ctx.db
       .updateTable('users')
-      .set({ ...changes, id: userId })
+      .set({ timeZone: (!before.timeZonePinned && deviceTimeZone) || before.timeZone, ...changes })
       .where('id', '=', userId)
       .returningAll()
       .executeTakeFirstOrThrow();

@@ -1,0 +1,44 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { ChatContext, type ChatPlace, type Composing } from './chatContext';
+import { Composer } from './Composer';
+import { Messages } from './Messages';
+import { ReadOnlyNote } from './ReadOnlyNote';
+import { TypingLine } from './TypingLine';
+
+/** The one chat, for a crew, a run's thread and direct messages. */
+export function Chat({
+  emptyText,
+  conversationId,
+  crewId,
+  writable,
+  moderates,
+  leadsRun,
+}: ChatPlace & { emptyText: string }) {
+  const [composing, compose] = useState<Composing | null>(null);
+  const place = useMemo(
+    () => ({ conversationId, crewId, writable, moderates, leadsRun, compose }),
+    [conversationId, crewId, writable, moderates, leadsRun],
+  );
+
+  return (
+    <ChatContext value={place}>
+      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.chat}>
+        <Messages emptyText={emptyText} />
+        <TypingLine />
+        {writable ? (
+          <Composer
+            key={composing?.mode === 'edit' ? composing.message.id : 'draft'}
+            composing={composing}
+            onDone={() => compose(null)}
+          />
+        ) : (
+          <ReadOnlyNote />
+        )}
+      </KeyboardAvoidingView>
+    </ChatContext>
+  );
+}
+
+const styles = StyleSheet.create({ chat: { flex: 1 } });

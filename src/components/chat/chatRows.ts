@@ -1,0 +1,20 @@
+import { MINUTE_MS } from '@chatpace/contract';
+import type { ShownMessage } from '../../stores/writes/chat';
+import { dayOf } from '../../utils/zonedTime';
+
+const GROUP_WITHIN_MS = 5 * MINUTE_MS;
+
+export const isCard = ({ kind, deletedAt }: ShownMessage) => !deletedAt && (kind === 'runCard' || kind === 'raceCard');
+
+/** What stands above a message, given the one before it. */
+export function headingsOf(message: ShownMessage, before: ShownMessage | undefined, timeZone: string) {
+  const day = dayOf(message.createdAt, timeZone);
+  const startsDay = !before || dayOf(before.createdAt, timeZone) !== day;
+  const startsGroup =
+    startsDay ||
+    before.senderId !== message.senderId ||
+    isCard(before) ||
+    isCard(message) ||
+    Date.parse(message.createdAt) - Date.parse(before.createdAt) > GROUP_WITHIN_MS;
+  return { newDay: startsDay ? day : null, startsGroup };
+}

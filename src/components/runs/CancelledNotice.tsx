@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
+import type { ShownRun } from '../../stores/writes/runs';
+import { corner, space, themed } from '../../theme';
+import { dotted } from '../../utils/dotted';
+import { Fact, Icon, Stack, Tap, Txt } from '../common';
+
+export function CancelledNotice({ run }: { run: ShownRun }) {
+  const navigation = useNavigation();
+  return (
+    <Tap style={useStyles().notice} onPress={() => navigation.navigate('Run', { crewId: run.crewId, runId: run.id })}>
+      <Stack row gap="sm">
+        <Icon name="close-circle" tone="error" />
+        <Txt kind="tag" numberOfLines={1}>
+          {dotted(t('runs.cancelledNotice', { title: run.title }), run.cancelReason)}
+        </Txt>
+      </Stack>
+      {run.waiting && <Fact icon="time-outline" text={t('common.notSeenYet')} />}
+    </Tap>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  notice: {
+    gap: space.xs,
+    marginBottom: space.md,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: corner.field,
+    backgroundColor: palette.field,
+  },
+}));

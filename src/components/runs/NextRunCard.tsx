@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useCrew } from '../../hooks/contexts';
+import { useNow } from '../../hooks/useNow';
+import type { ShownRun } from '../../stores/writes/runs';
+import { space } from '../../theme';
+import { countdownLabel } from '../../utils/runLabels';
+import { Badge, Card, Stack, Tap, Txt } from '../common';
+import { Attendees } from './Attendees';
+import { RsvpControl } from './RsvpControl';
+import { RunFacts } from './RunFacts';
+import { RunStanding } from './RunStanding';
+import { SpotLine } from './SpotLine';
+
+export const NextRunCard = memo(function NextRunCard({ run }: { run: ShownRun }) {
+  const navigation = useNavigation();
+  const countdown = countdownLabel(run.startsAt, useCrew().timeZone, useNow());
+  return (
+    <Card tinted role="article" aria-label={run.title} style={{ gap: space.xs }}>
+      <Stack row spread>
+        <Txt kind="section" tone="accentText" role="heading">
+          {t(`runs.next.${run.activity}`)}
+        </Txt>
+        <Badge text={countdown} />
+      </Stack>
+      <View>
+        <Tap onPress={() => navigation.navigate('Run', { crewId: run.crewId, runId: run.id })}>
+          <RunFacts run={run} />
+        </Tap>
+        <SpotLine spot={run.spot} />
+        <Attendees run={run} on="tint" />
+      </View>
+      <RsvpControl run={run} track="card" />
+      <RunStanding run={run} />
+    </Card>
+  );
+});

@@ -1,0 +1,45 @@
+import { LIMITS } from '@chatpace/contract';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { t } from 'i18next';
+import { useAccount } from './contexts';
+
+const JPEG_QUALITY = 0.8;
+
+/** A JPEG no longer than `edge` on either side. At 1600 px that is far below the 10 MB limit. */
+async function shrink(uri: string, edge: number) {
+  const upright = await ImageManipulator.manipulate(uri).renderAsync();
+  const { width, height } = upright;
+  const fitted =
+    Math.max(width, height) > edge
+      ? await ImageManipulator.manipulate(uri)
+          .resize(width >= height ? { width: edge } : { height: edge })
+          .renderAsync()
+      : upright;
+  return fitted.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+}
+
+/** Lets the user pick photos, and puts them where the outbox finds them. */
+export function usePhotoPicker() {
+  const { photoFiles, newId, warn } = useAccount();
+
+  return async (most: number, edge: number = LIMITS.photoEdge) => {
+    const photos: { id: string; width: number; height: number }[] = [];
+    try {
+      const { assets } = await launchImageLibraryAsync({
+        mediaTypes: 'images',
+        allowsMultipleSelection: most > 1,
+        selectionLimit: most,
+      });
+      for (const asset of assets ?? []) {
+        const { uri, width, height } = await shrink(asset.uri, edge);
+        const id = newId();
+        await photoFiles.keep(id, uri);
+        photos.push({ id, width, height });
+      }
+    } catch {
+      warn(t('chat.photoUnreadable'));
+    }
+    return photos;
+  };
+}
