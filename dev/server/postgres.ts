@@ -4,7 +4,8 @@ import pg from 'pg';
 
 function candidates() {
   const { DATABASE_URL, PGPORT = '5432', PGUSER = userInfo().username } = process.env;
-  if (DATABASE_URL) return [DATABASE_URL];
+  // The database that it names may not exist yet.
+  if (DATABASE_URL) return [DATABASE_URL, withDatabaseName(DATABASE_URL, 'postgres')];
   const user = encodeURIComponent(PGUSER);
   return [
     `postgres://${user}@127.0.0.1:${PGPORT}/postgres`,
