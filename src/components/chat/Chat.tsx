@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { Stack } from '../common';
 import { ChatContext, type ChatPlace, type Composing } from './chatContext';
 import { Composer } from './Composer';
+import { KeyboardRoom } from './KeyboardRoom';
 import { Messages } from './Messages';
 import { ReadOnlyNote } from './ReadOnlyNote';
 import { TypingLine } from './TypingLine';
@@ -24,7 +24,7 @@ export function Chat({
 
   return (
     <ChatContext value={place}>
-      <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.chat}>
+      <Stack fill>
         <Messages emptyText={emptyText} />
         <TypingLine />
         {writable ? (
@@ -36,9 +36,8 @@ export function Chat({
         ) : (
           <ReadOnlyNote />
         )}
-      </KeyboardAvoidingView>
+        <KeyboardRoom />
+      </Stack>
     </ChatContext>
   );
 }
-
-const styles = StyleSheet.create({ chat: { flex: 1 } });
