@@ -23,7 +23,8 @@ export function SignedIn() {
   if (!displayName) return <NameScreen />;
   return (
     <ThemedNavigation initialState={lastCrew && crewStack(lastCrew.id)}>
-      <View aria-hidden={underSheet} style={styles.screens}>
+      {/* A collapsable view is made only while it is hidden, and each sheet would detach the native screens. */}
+      <View collapsable={false} aria-hidden={underSheet} style={styles.screens}>
         <Screens />
       </View>
       <SheetHost />
