@@ -1,7 +1,11 @@
-import { type Units, ZoneName } from '@chatpace/contract';
+import type { Units } from '@chatpace/contract';
 import { getCalendars, getLocales } from 'expo-localization';
+import { usableZone } from '../utils/usableZone';
 
-export const deviceZone = () => ZoneName.safeParse(getCalendars()[0].timeZone).data;
+export function deviceZone() {
+  const [{ timeZone }] = getCalendars();
+  return timeZone && usableZone(timeZone) ? timeZone : undefined;
+}
 
 export function deviceUnits(): Units {
   const [{ measurementSystem, regionCode }] = getLocales();

@@ -1,9 +1,9 @@
-import { ZoneName } from '@chatpace/contract';
 import zones from '@vvo/tzdb/raw-time-zones.json';
 import { t } from 'i18next';
 import { useState } from 'react';
 import { dotted } from '../../utils/dotted';
 import { hasWordStarting } from '../../utils/fold';
+import { usableZone } from '../../utils/usableZone';
 import { Input, type MenuItem, MenuRows, showSheet, Stack, Txt } from '../common';
 
 interface Props {
@@ -33,7 +33,7 @@ function ZonePicker({ current, onPick, extra }: Props) {
   )
     .slice(0, MOST_SHOWN)
     // An older phone may not know the newest zones.
-    .filter((zone) => ZoneName.safeParse(zone.name).success);
+    .filter((zone) => usableZone(zone.name));
 
   const rows = found.map<MenuItem>((zone) => ({
     title: zoneLabel(zone.name),

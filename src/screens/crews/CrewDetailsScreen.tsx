@@ -1,6 +1,7 @@
 import { CrewChanges } from '@chatpace/contract';
 import { t } from 'i18next';
 import { Controller } from 'react-hook-form';
+import { z } from 'zod';
 import { Field, PickerField, Txt } from '../../components/common';
 import { showZonePicker, zoneLabel } from '../../components/people/ZonePicker';
 import { FormScreen } from '../../components/shell/FormScreen';
@@ -9,7 +10,8 @@ import { useAccount, useCrew } from '../../hooks/contexts';
 import { changeCrew } from '../../hooks/crews';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
 
-const DetailsForm = CrewChanges.pick({ name: true, description: true, timeZone: true }).required();
+// The server checks the zone, which this phone may know only by another name.
+const DetailsForm = CrewChanges.pick({ name: true, description: true }).required().extend({ timeZone: z.string() });
 
 export function CrewDetailsScreen() {
   const account = useAccount();
