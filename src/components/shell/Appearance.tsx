@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance as SystemAppearance, useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 import { useGate } from '../../hooks/contexts';
 import { darkPalette, lightPalette, PaletteContext } from '../../theme';
@@ -13,6 +13,8 @@ export function Appearance({ children }: { children: ReactNode }) {
   const dark = (chosen === 'system' ? system : chosen) === 'dark';
   const palette = dark ? darkPalette : lightPalette;
   useEffect(() => void setBackgroundColorAsync(palette.ground), [palette]);
+  // For the keyboard and the system's dialogs. A browser has no such call.
+  useEffect(() => SystemAppearance.setColorScheme?.(chosen === 'system' ? 'unspecified' : chosen), [chosen]);
 
   return (
     <PaletteContext value={palette}>
