@@ -8,15 +8,15 @@ const JPEG_QUALITY = 0.8;
 
 /** A JPEG no longer than `edge` on either side. At 1600 px that is far below the 10 MB limit. */
 async function shrink(uri: string, edge: number) {
-  const upright = await ImageManipulator.manipulate(uri).renderAsync();
+  const editor = ImageManipulator.manipulate(uri);
+  const upright = await editor.renderAsync();
   const { width, height } = upright;
-  const fitted =
-    Math.max(width, height) > edge
-      ? await ImageManipulator.manipulate(uri)
-          .resize(width >= height ? { width: edge } : { height: edge })
-          .renderAsync()
-      : upright;
-  return fitted.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  if (Math.max(width, height) > edge) editor.resize(width >= height ? { width: edge } : { height: edge });
+  const fitted = await editor.renderAsync();
+  const saved = await fitted.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // A decoded photo takes 50 to 200 MB, so several can't wait for the garbage collector.
+  for (const held of [editor, upright, fitted]) held.release();
+  return saved;
 }
 
 /** Lets the user pick photos, and puts them where the outbox finds them. */
