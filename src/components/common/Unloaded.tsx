@@ -33,7 +33,7 @@ export function Unloaded({ shape, failure }: Props) {
   }
   if (failure) return <Blank icon="eye-off-outline" text={explain(failure)} />;
   return (
-    <View role="progressbar" aria-label={t('common.loading')} style={styles.room}>
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.room}>
       {heights.map((height, at) => (
         <View key={at} style={[styles.block, { height, width: `${widths[at] ?? 100}%` }]} />
       ))}
