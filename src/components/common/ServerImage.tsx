@@ -6,5 +6,5 @@ import { useAccount } from '../../hooks/contexts';
 export function ServerImage({ path, ...image }: ImageProps & { path: string }) {
   const { mediaSource } = useAccount();
   const source = useMemo(() => mediaSource(path), [mediaSource, path]);
-  return <Image source={source} recyclingKey={path} accessibilityLabel="" {...image} />;
+  return <Image source={source} cachePolicy="memory-disk" recyclingKey={path} accessibilityLabel="" {...image} />;
 }

@@ -30,7 +30,15 @@ export function Face({ id, name, photo, scale = 'md' }: FaceProps) {
       ) : (
         <Icon name="person" tone="quiet" scale="sm" />
       )}
-      {photo && <Image source={photo} recyclingKey={photo.uri} accessibilityLabel="" style={StyleSheet.absoluteFill} />}
+      {photo && (
+        <Image
+          source={photo}
+          cachePolicy="memory-disk"
+          recyclingKey={photo.uri}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }
