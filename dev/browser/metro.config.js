@@ -2,4 +2,8 @@
 const { resolve } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
-module.exports = { ...getDefaultConfig(__dirname), watchFolders: [resolve(__dirname, '../..')] };
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [resolve(__dirname, '../..')];
+config.resolver.assetExts.push('woff2');
+
+module.exports = config;

@@ -1,5 +1,5 @@
 import type { Gif } from '@chatpace/contract';
-import samples from './gifSamples.json';
+import samples from './gifSamples.json' with { type: 'json' };
 
 const wordsOf = (text: string): string[] =>
   text
