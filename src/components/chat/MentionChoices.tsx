@@ -5,7 +5,7 @@ import { useAccount, useIdentify, useMe } from '../../hooks/contexts';
 import { useConversations } from '../../hooks/conversations';
 import { useNow } from '../../hooks/useNow';
 import { size } from '../../theme';
-import { fold, hasWordStarting } from '../../utils/fold';
+import { compareNames, fold, hasWordStarting } from '../../utils/fold';
 import { whenLabel } from '../../utils/runLabels';
 import { Card, ListRow } from '../common';
 import { Avatar } from '../people/Avatar';
@@ -25,7 +25,7 @@ export function MentionChoices({ typed, onPick }: { typed: string; onPick: (user
   const fitting = (members ?? peers.map((userId) => ({ userId, joinedAt: null })))
     .map((person) => ({ ...person, name: identify(person.userId).name }))
     .filter(({ userId, name }) => userId !== me.id && hasWordStarting(name, typed))
-    .sort((a, b) => a.name.localeCompare(b.name))
+    .sort((a, b) => compareNames(a.name, b.name))
     .slice(0, MOST_SHOWN);
   if (fitting.length === 0) return null;
   const isShared = (name: string) => fitting.filter((other) => fold(other.name) === fold(name)).length > 1;

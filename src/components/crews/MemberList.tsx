@@ -5,6 +5,7 @@ import { useCrew, useIdentify } from '../../hooks/contexts';
 import { useMembers } from '../../hooks/crews';
 import { useLive } from '../../hooks/useLive';
 import { dotted } from '../../utils/dotted';
+import { compareNames } from '../../utils/fold';
 import { List, Unloaded } from '../common';
 import { OnlineDot } from '../people/OnlineDot';
 import { PersonRow } from '../people/PersonRow';
@@ -23,7 +24,7 @@ export function MemberList({ top, actionFor }: Props) {
 
   const rank = ({ role }: Membership) => (role === 'owner' ? 0 : 1);
   const members = [...query.data].sort(
-    (a, b) => rank(a) - rank(b) || identify(a.userId).name.localeCompare(identify(b.userId).name),
+    (a, b) => rank(a) - rank(b) || compareNames(identify(a.userId).name, identify(b.userId).name),
   );
   return (
     <List

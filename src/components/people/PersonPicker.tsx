@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import { useState } from 'react';
 import { useAccount, useIdentify } from '../../hooks/contexts';
 import { useCrews } from '../../hooks/crews';
-import { hasWordStarting } from '../../utils/fold';
+import { compareNames, hasWordStarting } from '../../utils/fold';
 import { closingSheet, Input, showSheet, Stack, Txt } from '../common';
 import { PeopleRows } from './PeopleRows';
 
@@ -21,7 +21,7 @@ function PersonPicker({ onPick, crewId }: Props) {
   const members = useQueries({ queries: crews.map(({ id }) => queries.members(id)) }).flatMap(({ data }) => data ?? []);
   const ids = [...new Set(members.map((member) => member.userId))]
     .filter((id) => id !== userId && hasWordStarting(identify(id).name, typed.trim()))
-    .sort((a, b) => identify(a).name.localeCompare(identify(b).name));
+    .sort((a, b) => compareNames(identify(a).name, identify(b).name));
 
   return (
     <Stack gap="sm">
