@@ -9,7 +9,7 @@ export type Row<T extends keyof Tables> = Selectable<Tables[T]>;
 export const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 10_000;
 /** Our queries are short look-ups. By default PostgreSQL would spend longer compiling them, or scan as if on a spinning disk. */
-const PLANNER_SETTINGS = '-c jit=off -c random_page_cost=1.1';
+const PLANNER_SETTINGS = 'set jit = off; set random_page_cost = 1.1';
 
 export function openPool(connectionString: string, onFault: (error: Error) => void) {
   const types = new pg.TypeOverrides();
@@ -22,7 +22,11 @@ export function openPool(connectionString: string, onFault: (error: Error) => vo
     types,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    options: PLANNER_SETTINGS,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- The pool awaits it, though its types don't say so.
+    async onConnect(client) {
+      await client.on('error', onFault).query(PLANNER_SETTINGS);
+      client.off('error', onFault);
+    },
   });
   // A connection that PostgreSQL ends emits an error, idle or not. Unheard, it would end the process.
   pool.on('error', onFault);
