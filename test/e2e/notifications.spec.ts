@@ -1,0 +1,50 @@
+import { api, DAY_MS } from '@chatpace/contract';
+import { crewOf, postRun } from '../support/things';
+import { expect, test } from './support/fixtures';
+import { button, choice, enterCrew, goBack, message, openTab, row, sheet, text } from './support/moves';
+
+test('check 9: a member who muted the crew gets no push, and their unread count rises', async ({ phoneOf, world }) => {
+  const [crew, maya, jo, sam] = await crewOf(world, 'Maya', 'Jo', 'Sam');
+  const [muted, listening] = [await phoneOf(jo), await phoneOf(sam)];
+  await openTab(muted, 'Profile');
+  await row(muted, 'Mutes').click();
+  await row(muted, crew.name).click();
+  await button(sheet(muted), 'Mute').click();
+  await expect.poll(() => jo.call(api.listMutes)).toHaveLength(1);
+  await goBack(muted);
+  await openTab(muted, 'Crews');
+
+  await maya.say(crew.id, 'Who’s up?');
+  await world.runJobs();
+  await expect(muted.getByRole('img', { name: '1 unread' })).toBeVisible();
+  expect(world.pushes.map((push) => push.userId)).toEqual([sam.id]);
+
+  await button(listening, 'Dawn Patrol Maya: Who’s up?').click();
+  await expect(message(listening, 'Who’s up?')).toBeVisible();
+});
+
+test('check 10: someone at +09:00 who is In for tomorrow is reminded at 18:00 their time', async ({
+  phoneOf,
+  world,
+}) => {
+  const [maya, jo] = [await world.person('Maya'), await world.person('Jo')];
+  const crew = await world.crew(maya, [jo]);
+  const [eve, day] = [2, 3].map((days) => world.clock.in(days * DAY_MS).slice(0, 10));
+  await postRun(world, maya, crew, { startsAt: `${day}T07:00:00+09:00` });
+  const tokens = () => world.db.selectFrom('sessions').select('userId').where('pushToken', 'is not', null).execute();
+
+  const page = await enterCrew(await phoneOf(jo, { timezoneId: 'Asia/Seoul' }), crew);
+  await expect.poll(async () => (await jo.call(api.getMe)).timeZone).toBe('Asia/Seoul');
+  expect(await tokens()).toEqual([]);
+  await choice(page, 'In').click();
+  await expect(choice(page, 'In$')).toBeChecked();
+  await expect.poll(tokens).toEqual([{ userId: jo.id }]);
+
+  world.clock.set(`${eve}T17:59:00+09:00`);
+  await world.tick();
+  expect(world.pushes.filter((push) => push.userId === jo.id)).toEqual([]);
+  world.clock.set(`${eve}T18:00:00+09:00`);
+  await world.tick();
+  await row(page, 'Tomorrow: Bridge loop').click();
+  await expect(text(page, 'Posted by Maya')).toBeVisible();
+});
