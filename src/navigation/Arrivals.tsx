@@ -2,6 +2,7 @@ import { api } from '@chatpace/contract';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { closeSheet } from '../components/common';
 import { crewStack } from '../config/routes';
 import type { PushTarget } from '../device/device';
 import { useAccount, useDevice, useGate } from '../hooks/contexts';
@@ -26,7 +27,14 @@ export function Arrivals() {
   const runId = useStore(choices, (chosen) => chosen.linkedRunId);
   const offline = useLive((live) => live.connection === 'offline');
 
-  useEffect(() => pushes.onOpen((target) => navigation.dispatch(showing(target))), [pushes, navigation]);
+  useEffect(
+    () =>
+      pushes.onOpen((target) => {
+        closeSheet();
+        navigation.dispatch(showing(target));
+      }),
+    [pushes, navigation],
+  );
 
   useEffect(() => {
     if (offline || !(invite || runId)) return;

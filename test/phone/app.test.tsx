@@ -112,6 +112,16 @@ test('a tapped push launches the app into its thread', async () => {
   expect(screen.getByText('Bring a headlamp')).toBeOnTheScreen();
 });
 
+test('a push that is tapped while a sheet is open shows its chat, uncovered', async () => {
+  await launch();
+  await press('tab', 'Profile');
+  await press('button', /Time zone/);
+  const [tap] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+  await act(async () => tap({ notification: chatPush }));
+  await settle();
+  expect(screen.getByText('Coffee after?')).toBeOnTheScreen();
+});
+
 test('a thread that is opened from the chat holds back its own pushes, and not the chat’s', async () => {
   await launch();
   await press('button', /Dawn Patrol/);
