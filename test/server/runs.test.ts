@@ -121,6 +121,16 @@ test('Add to details appends once, survives a simultaneous edit, and names only 
   });
 });
 
+test('moving a spot’s pin tells those who are going there, and changing its note does not', async () => {
+  const [crew, maya, jo] = await crewOf(world, 'Maya', 'Jo');
+  const spot = await addSpot(maya, crew);
+  await postRun(world, jo, crew, { spotId: spot.id });
+  await maya.call(api.updateSpot, at(spot, { note: 'By the rack', lat: spot.lat }));
+  await maya.call(api.updateSpot, at(spot, { lat: 45.5 }));
+  await world.runJobs();
+  expect(titles(world.pushes.filter((push) => push.userId === jo.id))).toEqual(['Moved: Bridge loop']);
+});
+
 test('a run keeps a spot that was removed', async () => {
   const [crew, maya] = await crewOf(world, 'Maya');
   const spot = await addSpot(maya, crew);

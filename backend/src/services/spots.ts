@@ -3,7 +3,9 @@ import type { NewSpot, Spot, SpotChanges } from '@chatpace/contract';
 import { atomically, type Context } from '../core/context';
 import { notFound, Refusal } from '../core/refusal';
 import { requireCreatorOrOwner, requireMember } from './access/crews';
+import { onBoard } from './access/runs';
 import { announceToCrew } from './announce';
+import { noticeRunChange } from './notifications/runNotices';
 
 export const SPOT_COLUMNS = [
   'spots.id',
@@ -56,6 +58,16 @@ export function createSpot(
   });
 }
 
+/** Moving a pin moves every upcoming run that meets there. */
+async function noticeRunsAt(ctx: Context, actorId: string, crewId: string, spotId: string) {
+  const runs = ctx.db
+    .selectFrom('runs')
+    .select('id')
+    .where((eb) => eb.and({ crewId, spotId }))
+    .where(onBoard(ctx));
+  for (const run of await runs.execute()) await noticeRunChange(ctx, actorId, run.id, 'moved');
+}
+
 export function updateSpot(
   outer: Context,
   userId: string,
@@ -63,8 +75,11 @@ export function updateSpot(
   changes: SpotChanges & { removedAt?: Date },
 ): Promise<Spot> {
   return atomically(outer, async (ctx) => {
-    const { crewId, createdBy } = await selectSpots(ctx).where('id', '=', id).executeTakeFirstOrThrow(notFound);
+    const { crewId, createdBy, lat, lng } = await selectSpots(ctx)
+      .where('id', '=', id)
+      .executeTakeFirstOrThrow(notFound);
     requireCreatorOrOwner(await requireMember(ctx, userId, crewId), createdBy);
+    if ((changes.lat ?? lat) !== lat || (changes.lng ?? lng) !== lng) await noticeRunsAt(ctx, userId, crewId, id);
     await announceToCrew(ctx, crewId, { type: 'spots.changed', crewId });
     return ctx.db
       .updateTable('spots')
