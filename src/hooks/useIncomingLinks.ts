@@ -14,13 +14,19 @@ export function useIncomingLinks() {
       if (invite) void choices.setState({ invite });
       if (linkedRunId) void choices.setState({ linkedRunId });
     }
+    /** Android hands the launch link over again when it restores the app, and that must not rejoin a crew. */
+    function takeLaunchLink(link: string | null) {
+      const launchInvite = readInvite(link ?? '') && link;
+      if (!launchInvite || launchInvite !== choices.getState().launchInvite) take(link);
+      void choices.setState({ launchInvite });
+    }
     async function takeReferrer() {
       take(await installReferrer());
       void choices.setState({ referrerRead: true });
     }
     // A store that doesn't answer is asked again at the next launch.
     void Promise.allSettled([
-      Linking.getInitialURL().then(take),
+      Linking.getInitialURL().then(takeLaunchLink),
       ...(choices.getState().referrerRead ? [] : [takeReferrer()]),
     ]);
     const subscription = Linking.addEventListener('url', ({ url }) => take(url));

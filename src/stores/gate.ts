@@ -18,6 +18,8 @@ interface PhoneChoices {
   /** Waits here through installing, signing in and the name step. */
   invite: Invite | null;
   linkedRunId: string | null;
+  /** The invite link that the last launch came with. */
+  launchInvite: string | null;
   referrerRead: boolean;
 }
 
@@ -68,6 +70,7 @@ export async function openGate(device: SyncDevice & Pick<Device, 'secrets'>, war
       appearance: 'system',
       invite: null,
       linkedRunId: null,
+      launchInvite: null,
       referrerRead: false,
     }),
     readSecret<Credentials>(CREDENTIALS),

@@ -77,6 +77,24 @@ test('an invite opened while signed out outlasts a restart, and leads to that cr
   await expect(page.getByRole('tab', { name: 'Board', selected: true })).toBeVisible();
 });
 
+test('the link that launched the app joins once, also if it is handed over again after leaving', async ({
+  phoneOf,
+  world,
+}) => {
+  const [crew] = await crewOf(world, 'Maya');
+  const jo = await world.person('Jo');
+  const page = await phoneOf(jo, { query: `link=chatpace://i/${crew.inviteCode}` });
+  await expect(text(page, 'No runs yet')).toBeVisible();
+  await jo.call(api.removeMember, { params: { id: crew.id, userId: jo.id } });
+
+  await page.reload();
+  await button(page, 'Back to your crews')
+    .or(page.getByRole('tab', { name: 'Crews' }))
+    .click();
+  await expect(text(page, 'Create a crew or open an invite.')).toBeVisible();
+  expect(await jo.call(api.listCrews)).toEqual([]);
+});
+
 test('Join by link explains text with no invite and a dead link, and takes a bare code in any case', async ({
   phoneOf,
   world,
