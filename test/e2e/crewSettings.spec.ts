@@ -65,6 +65,28 @@ test('going public is previewed and confirmed, and the page comes and goes at on
   await visitor.close();
 });
 
+test('a crew whose first try got no answer is made once, with the choices of the last try', async ({
+  phoneOf,
+  world,
+}) => {
+  const maya = await world.person('Maya');
+  const page = await phoneOf(maya);
+  await button(page, 'Create crew').click();
+  await page.route('**/crews', (route) => route.fetch().then(() => route.abort()));
+  await field(page, 'Crew name').fill('Dawn Patrol');
+  await choice(page, 'Public').click();
+  await button(page, 'Create crew').click();
+  await button(sheet(page), 'Make it public').click();
+  await expect(text(page, 'This needs a connection')).toBeVisible();
+  expect(await maya.call(api.listCrews)).toMatchObject([{ visibility: 'public' }]);
+
+  await page.unrouteAll({ behavior: 'wait' });
+  await choice(page, 'Private').click();
+  await button(page, 'Create crew').click();
+  await expect(text(page, '1 member · Private')).toBeVisible();
+  expect(await maya.call(api.listCrews)).toMatchObject([{ visibility: 'private' }]);
+});
+
 test('crew details need a connection, say so, and keep what was typed', async ({ phoneOf, world }) => {
   const [crew, maya] = await crewOf(world, 'Maya');
   const page = await settingsOf(await phoneOf(maya), crew);

@@ -119,6 +119,7 @@ for (const { name: look, long, ...settings } of LOOKS) {
     await choice(page, 'Public').click();
     await inspect(page, 'Create crew');
     await button(page, 'Create crew').click();
+    await button(page, 'Make it public').click();
     for (const tab of ['Board', 'Chat', 'Spots', 'Races']) await visitTab(page, tab);
     await visit(button(page, 'Add race'), 'Add race', async () => {
       await button(page, 'Fill it in myself').click();
