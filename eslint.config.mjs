@@ -59,6 +59,8 @@ export default defineConfig(
     languageOptions: { parserOptions: { projectService: true } },
     rules: { '@typescript-eslint/no-non-null-assertion': 'error' },
   },
+  // Expo's rule is for code that Metro bundles.
+  { files: ['{backend,bench,test}/**', 'dev/server/**'], rules: { 'expo/no-env-var-destructuring': 'off' } },
   // A zod schema and its type share one name.
   { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-redeclare': 'off' } },
   {

@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { resolve } from 'node:path';
+import { createInterface } from 'node:readline';
 
 const NO_NETWORK = {
   EXPO_OFFLINE: '1',
@@ -10,8 +11,11 @@ const NO_NETWORK = {
 };
 
 /** Runs an Expo command on the browser project. Only its errors are shown. */
-export const runExpo = (command: string, flags: string[], env: Record<string, string> = {}) =>
-  spawn(process.execPath, [resolve('node_modules/expo/bin/cli'), command, 'dev/browser', ...flags], {
+export function runExpo(command: string, flags: string[], env: Record<string, string> = {}) {
+  const expo = spawn(process.execPath, [resolve('node_modules/expo/bin/cli'), command, 'dev/browser', ...flags], {
     env: { ...process.env, ...NO_NETWORK, ...env },
-    stdio: ['ignore', 'ignore', 'inherit'],
+    stdio: ['ignore', 'ignore', 'pipe'],
   });
+  createInterface(expo.stderr).on('line', (line) => /Skipping \w+ setup/.test(line) || console.error(line));
+  return expo;
+}

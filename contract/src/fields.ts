@@ -45,4 +45,7 @@ function isZoneName(name: string) {
 /** An IANA name. Offsets such as +09:00 are refused, because they know nothing of clock changes. */
 export const ZoneName = z.string().trim().max(64).refine(isZoneName);
 
+/** "America/Los_Angeles" gives "Los Angeles". */
+export const zoneLabel = (zone: string) => zone.replace(/^.*\//, '').replace(/_/g, ' ');
+
 export const Nothing = z.object({});

@@ -4,7 +4,7 @@
   overflow: hidden auto;
   background: #202124;
   font:
-    14px/1.4 system-ui,
+    14px/1.4 Roboto,
     sans-serif;
 }
 .phone {
@@ -84,14 +84,14 @@
   border: 1px solid;
   border-radius: 14px;
   font:
-    500 17px system-ui,
+    500 17px Roboto,
     sans-serif;
 }
 .map {
   width: 100%;
   height: 100%;
   font:
-    700 11px system-ui,
+    700 11px Roboto,
     sans-serif;
   paint-order: stroke;
   stroke-width: 3;

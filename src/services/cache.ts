@@ -40,7 +40,7 @@ export function openCache(shelf: Shelf) {
     const state = client.getQueryState(queryKey);
     if (!state) return;
     void client.cancelQueries({ queryKey });
-    if (state.data !== undefined) client.setQueryData(queryKey as QueryKey, change(state.data as T));
+    if (state.data !== undefined) client.setQueryData(queryKey as QueryKey, change(state.data));
     if (state.isInvalidated || state.fetchStatus !== 'idle') refresh(queryKey);
   }
 
@@ -48,7 +48,7 @@ export function openCache(shelf: Shelf) {
     client,
     refresh,
     patch,
-    peek: <T>({ queryKey }: Keyed<T>) => client.getQueryData(queryKey) as T | undefined,
+    peek: <T>({ queryKey }: Keyed<T>) => client.getQueryData<T>(queryKey),
     /** Shows the answer to a write at once. An event may have overtaken that answer, so the server is asked again. */
     settle<T>(query: Keyed<T>, change: (data: T) => T) {
       patch(query, change);

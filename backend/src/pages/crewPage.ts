@@ -1,4 +1,6 @@
-import { crewPagePath, invitePath } from '@chatpace/contract';
+import { crewPagePath, invitePath, zoneLabel } from '@chatpace/contract';
+import { TZDate } from '@date-fns/tz';
+import { format } from 'date-fns';
 import type { Settings } from '../core/settings';
 import { whenIn } from '../core/zones';
 import type { PublicCrew } from '../services/crews/publicCrews';
@@ -7,6 +9,9 @@ import { notice, type Page } from './layout';
 
 /** A private crew's address answers with this too, so that nobody can tell the two apart. */
 export const noCrewPage = notice(404, 'No crew here', 'Check the address, or ask the crew for an invite link.');
+
+const dateTile = (day: TZDate) =>
+  html`<span class="date" aria-hidden="true">${format(day, 'EEE')} <b>${day.getDate()}</b></span>`;
 
 export function crewPage(
   { PUBLIC_URL }: Settings,
@@ -17,7 +22,7 @@ export function crewPage(
   const cards = runs.map(
     (run) =>
       html`<li>
-        <strong>${run.title}</strong>
+        ${dateTile(new TZDate(run.startsAt, timeZone))} <strong>${run.title}</strong>
         <time class="quiet" datetime="${run.startsAt.toISOString()}">${whenIn(run.startsAt, timeZone)}</time>
       </li>`,
   );
@@ -41,12 +46,10 @@ export function crewPage(
       <h2 class="label">Upcoming runs</h2>
       ${
         runs.length > 0
-          ? html`<ul class="cards">
+          ? html`<ul class="cards runs">
                 ${cards}
               </ul>
-              <p class="quiet">
-                Times are in ${timeZone.replace(/^.*\//, '').replaceAll('_', ' ')} time. Join to see where to meet.
-              </p>`
+              <p class="quiet">Time zone: ${zoneLabel(timeZone)}. Join to see where to meet.</p>`
           : html`<p class="quiet">Nothing is on the board just now. Join to hear of the next one.</p>`
       }`,
   };

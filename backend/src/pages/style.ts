@@ -6,7 +6,7 @@ export const STYLE = `
   --text: #f5f5f5; --quiet: #8a8a8a; --accent: #ff7a33; --tint: #1d110a; --tint-line: #6e3616; --error: #f87171 } }
 * { box-sizing: border-box; margin: 0 }
 body { display: flex; flex-direction: column; gap: 40px; max-width: 640px; min-height: 100vh; margin: auto; padding: 16px 20px;
-  background: var(--ground); color: var(--text); font: 500 17px/1.5 system-ui, sans-serif; overflow-wrap: anywhere }
+  background: var(--ground); color: var(--text); font: 500 17px/1.5 -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Inter, Arial, sans-serif; overflow-wrap: anywhere }
 main, form, section { display: flex; flex-direction: column; gap: 16px }
 main { flex: 1 }
 a { color: var(--accent) }
@@ -25,6 +25,11 @@ h2 { margin-top: 16px; font-size: 20px; font-weight: 800; letter-spacing: -.02em
 .cards li { display: grid; padding: 16px 20px; border: 1px solid var(--line); border-radius: 18px; background: var(--card) }
 .cards li:first-child { border-color: var(--tint-line); background: var(--tint) }
 strong { font-weight: 800 }
+.runs li { grid-template-columns: 52px 1fr; column-gap: 16px; align-items: center }
+.date { grid-row: span 2; padding: 8px 0; border-radius: 14px; background: var(--field); color: var(--quiet);
+  font-size: 11px; font-weight: 700; line-height: 1.25; text-align: center; text-transform: uppercase }
+.date b { display: block; color: var(--text); font-size: 20px; font-weight: 900 }
+li:first-child .date { background: var(--card) }
 .button { display: grid; place-items: center; min-height: 56px; padding: 8px 32px; border: 0; border-radius: 28px;
   background: #ff7a33; color: #111; font: inherit; font-weight: 700; text-align: center; text-decoration: none; cursor: pointer }
 .button:hover { background: #e86820 }

@@ -61,7 +61,7 @@ export function DrawnMap({ label, pins, around = HOME, onPressPlace, onPressPin 
           <path d="M0 0c-5-8-12-13-12-21a12 12 0 0 1 24 0c0 8-7 13-12 21z" fill={palette.accent} />
           <circle cy={-21} r={4.5} fill={palette.ink} />
           <text y={14} fill={palette.text} stroke={ink.land}>
-            {pin.name}
+            {pin.name.replace(/^(.{20}).+/u, '$1…')}
           </text>
         </g>
       ))}

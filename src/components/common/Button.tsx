@@ -17,6 +17,8 @@ export interface ButtonProps {
   look?: keyof typeof INKS;
   height?: keyof typeof size.control;
   icon?: IconName;
+  /** Shows that it opens a list of choices. */
+  menu?: boolean;
   busy?: boolean;
   disabled?: boolean;
 }
@@ -28,6 +30,7 @@ export function Button({
   look = 'filled',
   height = 'medium',
   icon,
+  menu,
   busy,
   disabled,
 }: ButtonProps) {
@@ -51,6 +54,7 @@ export function Button({
         <Txt kind={height === 'large' ? 'heading' : 'label'} tone={ink} centred>
           {title}
         </Txt>
+        {menu && <Icon name="chevron-down" tone={ink} scale="sm" />}
       </View>
     </Tap>
   );

@@ -7,14 +7,15 @@ interface Props {
   icon: IconName;
   text: string;
   tone?: Tone;
+  lines?: number;
 }
 
 /** A short line after an icon. */
-export function Fact({ icon, text, tone = 'quiet' }: Props) {
+export function Fact({ icon, text, tone = 'quiet', lines }: Props) {
   return (
     <Stack row gap="xs">
       <Icon name={icon} tone={tone} scale="sm" />
-      <Txt kind="tag" tone={tone}>
+      <Txt kind="tag" tone={tone} numberOfLines={lines}>
         {text}
       </Txt>
     </Stack>

@@ -1,3 +1,4 @@
+import { zoneLabel } from '@chatpace/contract';
 import zones from '@vvo/tzdb/raw-time-zones.json';
 import { t } from 'i18next';
 import { useState } from 'react';
@@ -18,9 +19,6 @@ const ZONES = [
   ...zones,
   { name: 'UTC', countryName: 'Coordinated Universal Time', alternativeName: 'GMT', mainCities: [], group: ['UTC'] },
 ];
-
-/** "America/Los_Angeles" gives "Los Angeles". */
-export const zoneLabel = (zone: string) => zone.replace(/^.*\//, '').replace(/_/g, ' ');
 
 function ZonePicker({ current, onPick, extra }: Props) {
   const [typed, setTyped] = useState('');

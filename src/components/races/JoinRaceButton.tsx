@@ -28,7 +28,7 @@ export function JoinRaceButton({ race, height }: { race: Race } & Pick<ButtonPro
     <Button
       look="grey"
       height={height}
-      icon="chevron-down"
+      menu
       title={status}
       label={`${t('races.yourStatus')}: ${status}`}
       onPress={choose}

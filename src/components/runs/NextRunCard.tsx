@@ -29,7 +29,7 @@ export const NextRunCard = memo(function NextRunCard({ run }: { run: ShownRun })
         <Tap onPress={() => navigation.navigate('Run', { crewId: run.crewId, runId: run.id })}>
           <RunFacts run={run} />
         </Tap>
-        <SpotLine spot={run.spot} />
+        <SpotLine spot={run.spot} lines={2} />
         <Attendees run={run} on="tint" />
       </View>
       <RsvpControl run={run} track="card" />

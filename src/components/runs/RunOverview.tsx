@@ -3,7 +3,6 @@ import { t } from 'i18next';
 import { useCrew, useIdentify } from '../../hooks/contexts';
 import { useNow } from '../../hooks/useNow';
 import type { ShownRun } from '../../stores/writes/runs';
-import { dotted } from '../../utils/dotted';
 import { countdownLabel } from '../../utils/runLabels';
 import { Badge, Card, LinkedText, Scroll, Section, Stack, Txt } from '../common';
 import { PeopleSection } from '../people/PeopleSection';
@@ -33,7 +32,8 @@ export function RunOverview({ run }: { run: ShownRun }) {
           {(upcoming || run.spot) && <SpotLine spot={run.spot} />}
           {run.spot && (
             <Txt kind="note" tone="quiet" selectable>
-              {dotted(run.spot.note, placeLabel(run.spot))}
+              {run.spot.note ? `${run.spot.note}\n` : ''}
+              {placeLabel(run.spot)}
             </Txt>
           )}
         </Stack>

@@ -1,14 +1,14 @@
 import type { Spot } from '@chatpace/contract';
 import { t } from 'i18next';
-import { size } from '../../theme';
+import { size, space } from '../../theme';
 import { Button, Fact, Stack } from '../common';
 import { openDirections } from '../spots/openDirections';
 
-export function SpotLine({ spot }: { spot: Spot | null }) {
+export function SpotLine({ spot, lines }: { spot: Spot | null; lines?: number }) {
   return (
     <Stack row gap="md" style={{ minHeight: size.touch }}>
-      <Stack fill>
-        <Fact icon="location-outline" text={spot?.name ?? t('runs.noSpot')} />
+      <Stack fill style={{ paddingVertical: space.xs }}>
+        <Fact icon="location-outline" lines={lines} text={spot?.name ?? t('runs.noSpot')} />
       </Stack>
       {spot && (
         <Button

@@ -1,3 +1,4 @@
+import { zoneLabel } from '@chatpace/contract';
 import { t } from 'i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useCrew, useDevice, useMe } from '../../hooks/contexts';
@@ -8,7 +9,6 @@ import { dotted } from '../../utils/dotted';
 import { ownTimeLabel } from '../../utils/runLabels';
 import { clockLabel, momentOf, type WallClock } from '../../utils/zonedTime';
 import { Chip, Fact, Labelled, Stack } from '../common';
-import { zoneLabel } from '../people/ZonePicker';
 
 interface Props {
   value: WallClock;

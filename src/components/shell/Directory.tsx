@@ -33,8 +33,10 @@ export function Directory({ children }: { children: ReactNode }) {
     };
     all.set(me.id, { ...identity(me.displayName, me.avatarUrl), ...waitingAvatar });
 
-    const nobody = { name: people ? t('common.deletedUser') : '…', avatar: null, known: false };
-    return (userId: string | null) => all.get(userId ?? '') ?? nobody;
+    // A newcomer's first message can arrive before their name does, and they must not be called deleted.
+    const unknown = (name: string) => ({ name, avatar: null, known: false });
+    return (userId: string | null) =>
+      all.get(userId ?? '') ?? unknown(t(userId ? 'common.someone' : 'common.deletedUser'));
   }, [people, me, mediaSource, photoFiles]);
 
   return (

@@ -1,9 +1,9 @@
-import { CrewChanges } from '@chatpace/contract';
+import { CrewChanges, zoneLabel } from '@chatpace/contract';
 import { t } from 'i18next';
 import { Controller } from 'react-hook-form';
 import { z } from 'zod';
 import { Field, PickerField, Txt } from '../../components/common';
-import { showZonePicker, zoneLabel } from '../../components/people/ZonePicker';
+import { showZonePicker } from '../../components/people/ZonePicker';
 import { FormScreen } from '../../components/shell/FormScreen';
 import { useGuardedForm } from '../../components/shell/useGuardedForm';
 import { useAccount, useCrew } from '../../hooks/contexts';

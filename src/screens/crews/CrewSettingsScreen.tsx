@@ -1,10 +1,9 @@
-import { api, crewPagePath } from '@chatpace/contract';
+import { api, crewPagePath, zoneLabel } from '@chatpace/contract';
 import { t } from 'i18next';
 import { Card, confirm, Fact, ListRow, Scroll, Section, Stack, toast, Txt } from '../../components/common';
 import { InviteCard } from '../../components/crews/InviteCard';
 import { VisibilitySettings } from '../../components/crews/VisibilitySettings';
 import { useMuteControl } from '../../components/people/MuteSheet';
-import { zoneLabel } from '../../components/people/ZonePicker';
 import { Screen } from '../../components/shell/Screen';
 import type { ScreenProps } from '../../config/routes';
 import { useAccount, useCrew, useDevice, useIdentify } from '../../hooks/contexts';

@@ -1,8 +1,8 @@
-import { type MeChanges, Units } from '@chatpace/contract';
+import { type MeChanges, Units, zoneLabel } from '@chatpace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { Card, confirm, ListRow, Scroll, Section, Segments, SwitchRow } from '../../components/common';
-import { showZonePicker, zoneLabel } from '../../components/people/ZonePicker';
+import { showZonePicker } from '../../components/people/ZonePicker';
 import { ProfileHead } from '../../components/profile/ProfileHead';
 import { Screen } from '../../components/shell/Screen';
 import { LegalLinks } from '../../components/signIn/LegalLinks';
