@@ -13,8 +13,6 @@ import { registerRealtime } from './realtime';
 import { loadPushSender } from './services/notifications/devices';
 import { startWorker } from './tasks/worker';
 
-export type ChatpaceServer = Awaited<ReturnType<typeof createServer>>;
-
 /** Migrates the database and builds the server. `prepare` sees Fastify before any route is added. */
 export async function createServer(
   parts: ServerParts,

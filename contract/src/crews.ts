@@ -6,7 +6,7 @@ import { LIMITS } from './limits';
 export const Visibility = z.enum(['public', 'private']);
 export type Visibility = z.infer<typeof Visibility>;
 
-/** "Sellwood Stríders!" gives "sellwood-striders". */
+/** "Café Runners!" gives "cafe-runners". */
 export const toSlug = (typed: string) =>
   typed
     .normalize('NFKD')

@@ -64,4 +64,3 @@ export const ServerEvent = z.discriminatedUnion('type', [
   frame('me.changed', {}),
 ]);
 export type ServerEvent = z.infer<typeof ServerEvent>;
-export type ServerEventOf<T extends ServerEvent['type']> = Extract<ServerEvent, { type: T }>;
