@@ -30,14 +30,25 @@ function splice(draft: Draft, start: number, end: number, inserted: string): Dra
   };
 }
 
-/** The draft once the field holds `text`. `selectedFrom` settles which of two like stretches was changed. */
-export function retyped(draft: Draft, text: string, selectedFrom = Infinity): Draft {
+/** The smallest change that gives `text`, and starts no later than `from`. */
+function changedFrom(draft: Draft, text: string, from: number): Draft {
   const shared = Math.min(draft.text.length, text.length);
   let head = 0;
-  while (head < Math.min(shared, selectedFrom) && draft.text[head] === text[head]) head++;
+  while (head < Math.min(shared, from) && draft.text[head] === text[head]) head++;
   let tail = 0;
   while (tail < shared - head && draft.text.at(-1 - tail) === text.at(-1 - tail)) tail++;
   return splice(draft, head, draft.text.length - tail, text.slice(head, text.length - tail));
+}
+
+/**
+ * The draft once the field holds `text`. Where like characters leave open which of them changed, `selectedFrom`
+ * settles it, or else the reading that keeps the most mentions does.
+ */
+export function retyped(draft: Draft, text: string, selectedFrom?: number): Draft {
+  const starts = selectedFrom === undefined ? [Infinity, ...draft.spans.map(({ start }) => start)] : [selectedFrom];
+  return starts
+    .map((from) => changedFrom(draft, text, from))
+    .reduce((best, other) => (other.spans.length > best.spans.length ? other : best));
 }
 
 const OPEN_MENTION = new RegExp(`(?:^|[\\s(])@((?:[^\\s@][^@\\n]{0,${LIMITS.displayName}})?)$`);
