@@ -7,14 +7,14 @@ import { useAccount, useCrew } from './contexts';
 import { useNow } from './useNow';
 import { useWrites } from './useWrites';
 
-/** The Board's runs in order, and the cancellations that this user is to be told of. */
+/** The Board's runs in order, without waiting RSVPs, and the cancellations that this user is to be told of. */
 export function useBoard() {
   const { queries, userId } = useAccount();
   const crewId = useCrew().id;
   const query = useQuery(queries.board(crewId));
   const upcoming = query.data;
   const cancelled = useQuery(queries.cancelled(crewId)).data;
-  const writes = useWrites('run', (write) => write.crewId === crewId);
+  const writes = useWrites('run', (write) => write.crewId === crewId && write.kind !== 'run.rsvp');
   const now = useNow();
 
   const board = useMemo(() => {

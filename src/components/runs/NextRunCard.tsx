@@ -8,8 +8,7 @@ import type { ShownRun } from '../../stores/writes/runs';
 import { space } from '../../theme';
 import { countdownLabel } from '../../utils/runLabels';
 import { Badge, Card, Stack, Tap, Txt } from '../common';
-import { Attendees } from './Attendees';
-import { RsvpControl } from './RsvpControl';
+import { Replies } from './Replies';
 import { RunFacts } from './RunFacts';
 import { RunStanding } from './RunStanding';
 import { SpotLine } from './SpotLine';
@@ -30,9 +29,8 @@ export const NextRunCard = memo(function NextRunCard({ run }: { run: ShownRun })
           <RunFacts run={run} />
         </Tap>
         <SpotLine spot={run.spot} lines={2} />
-        <Attendees run={run} on="tint" />
       </View>
-      <RsvpControl run={run} track="card" />
+      <Replies run={run} tinted />
       <RunStanding run={run} />
     </Card>
   );

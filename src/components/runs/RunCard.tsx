@@ -2,8 +2,7 @@ import { memo } from 'react';
 import type { ShownRun } from '../../stores/writes/runs';
 import { space } from '../../theme';
 import { Card } from '../common';
-import { Attendees } from './Attendees';
-import { RsvpControl } from './RsvpControl';
+import { Replies } from './Replies';
 import { RunStanding } from './RunStanding';
 import { RunSummary } from './RunSummary';
 
@@ -11,8 +10,7 @@ export const RunCard = memo(function RunCard({ run }: { run: ShownRun }) {
   return (
     <Card role="article" aria-label={run.title} style={{ gap: space.xs }}>
       <RunSummary run={run} />
-      <Attendees run={run} />
-      <RsvpControl run={run} />
+      <Replies run={run} />
       <RunStanding run={run} />
     </Card>
   );
