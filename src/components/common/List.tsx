@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAccount } from '../../hooks/contexts';
 import { size, space } from '../../theme';
+import { Parked } from './Parked';
 
 interface Props<Item> extends FlashListProps<Item> {
   /** What a pull waits for. */
@@ -22,13 +23,15 @@ export function List<Item>({ query, ...list }: Props<Item>) {
   }
 
   return (
-    <FlashList
-      refreshing={pulled}
-      onRefresh={refresh}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
-      {...list}
-    />
+    <Parked>
+      <FlashList
+        refreshing={pulled}
+        onRefresh={refresh}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        {...list}
+      />
+    </Parked>
   );
 }
 

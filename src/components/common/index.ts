@@ -13,6 +13,7 @@ export * from './Labelled';
 export * from './LinkedText';
 export * from './List';
 export * from './ListRow';
+export * from './Parked';
 export * from './PickerField';
 export * from './RoundButton';
 export * from './Scroll';
