@@ -27,15 +27,7 @@ export function Chat({
       <Stack fill>
         <Messages emptyText={emptyText} />
         <TypingLine />
-        {writable ? (
-          <Composer
-            key={composing?.mode === 'edit' ? composing.message.id : 'draft'}
-            composing={composing}
-            onDone={() => compose(null)}
-          />
-        ) : (
-          <ReadOnlyNote />
-        )}
+        {writable ? <Composer composing={composing} onDone={() => compose(null)} /> : <ReadOnlyNote />}
         <KeyboardRoom />
       </Stack>
     </ChatContext>

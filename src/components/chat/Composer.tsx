@@ -1,10 +1,9 @@
 import { LIMITS } from '@chatpace/contract';
 import { t } from 'i18next';
-import { useEffect, useRef } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
-import { useIdentify } from '../../hooks/contexts';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, type TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { space } from '../../theme';
-import { mentionQuery, NO_DRAFT, retyped, toContent, toDraft, withMention } from '../../utils/draft';
+import { mentionQuery, NO_DRAFT, retyped, toContent, withMention } from '../../utils/draft';
 import { ErrorText, Fact, RoundButton, Stack } from '../common';
 import { type Composing, useChatPlace } from './chatContext';
 import { GifButton } from './GifButton';
@@ -12,6 +11,7 @@ import { GrowingInput } from './GrowingInput';
 import { MentionChoices } from './MentionChoices';
 import { Quote } from './Quote';
 import { useDraft } from './useDraft';
+import { type Mentionable, useMentionable } from './useMentionable';
 import { useSending } from './useSending';
 
 interface Props {
@@ -19,18 +19,23 @@ interface Props {
   onDone: () => void;
 }
 
+/** A phone's own keyboard tells only the key, and its Enter starts a new line. */
+interface HardwareKey {
+  key: string;
+  shiftKey?: boolean;
+  isComposing?: boolean;
+}
+
 /** The input bar. What is typed stays in here, so that typing draws no message again. */
 export function Composer({ composing, onDone }: Props) {
   const { conversationId } = useChatPlace();
-  const identify = useIdentify();
   const editing = composing?.mode === 'edit';
-  const [draft, setDraft] = useDraft(
-    conversationId,
-    editing ? () => toDraft(composing.message.body, (id) => identify(id).name) : undefined,
-  );
+  const [draft, setDraft] = useDraft(conversationId, composing);
   const { sendText, sendPhotos, sendGif } = useSending(conversationId, composing, onDone);
   const input = useRef<TextInput>(null);
   const selectedFrom = useRef<number>(undefined);
+  /** Set only until the field has moved its caret there. */
+  const [selection, setSelection] = useState<{ start: number }>();
 
   useEffect(() => {
     if (composing) input.current?.focus();
@@ -38,10 +43,13 @@ export function Composer({ composing, onDone }: Props) {
 
   const content = toContent(draft);
   const excess = content.body.length - LIMITS.messageBody;
-  const typedName = mentionQuery(draft);
+  const sendable = content.body !== '' && excess <= 0;
+  const mentionable = useMentionable(mentionQuery(draft));
 
-  function mention(userId: string) {
-    setDraft(withMention(draft, userId, identify(userId).name));
+  function mention({ userId, name }: Mentionable) {
+    const next = withMention(draft, userId, name);
+    setDraft(next);
+    setSelection({ start: next.caret });
     input.current?.focus();
   }
 
@@ -50,9 +58,18 @@ export function Composer({ composing, onDone }: Props) {
     setDraft(NO_DRAFT);
   }
 
+  function onKeyPress(event: TextInputKeyPressEvent) {
+    const { key, shiftKey, isComposing }: HardwareKey = event.nativeEvent;
+    if (key === 'Escape' && !isComposing) onDone();
+    if (key !== 'Enter' || shiftKey !== false || isComposing) return;
+    event.preventDefault();
+    if (mentionable[0]) mention(mentionable[0]);
+    else if (sendable) send();
+  }
+
   return (
     <Stack gap="xs" style={styles.bar}>
-      {typedName !== null && <MentionChoices typed={typedName} onPick={mention} />}
+      {mentionable.length > 0 && <MentionChoices people={mentionable} onPick={mention} />}
       {composing && (
         <Stack row gap="sm" style={styles.above}>
           <Stack fill>
@@ -81,19 +98,23 @@ export function Composer({ composing, onDone }: Props) {
           label={t('chat.message')}
           placeholder={t('chat.message')}
           value={draft.text}
+          selection={selection}
+          onKeyPress={onKeyPress}
           onChangeText={(text) => {
             setDraft(retyped(draft, text, selectedFrom.current));
             selectedFrom.current = undefined;
+            setSelection(undefined);
           }}
-          onSelectionChange={({ nativeEvent: { selection } }) => {
-            selectedFrom.current = selection.start < selection.end ? selection.start : undefined;
+          onSelectionChange={({ nativeEvent: { selection: now } }) => {
+            selectedFrom.current = now.start < now.end ? now.start : undefined;
+            setSelection(undefined);
           }}
         />
         <RoundButton
           look="filled"
           icon={editing ? 'checkmark' : 'arrow-up'}
           label={t(editing ? 'common.save' : 'chat.send')}
-          disabled={!content.body || excess > 0}
+          disabled={!sendable}
           onPress={send}
         />
       </Stack>
