@@ -12,5 +12,5 @@ export const Messages = memo(function Messages({ emptyText }: { emptyText: strin
 
   if (!ready) return <Unloaded shape="chat" failure={failure} />;
   if (known.length === 0) return <Blank icon="chatbubbles-outline" text={emptyText} />;
-  return <MessageList key={firstUnreadId} messages={known} firstUnreadId={firstUnreadId} hasOlder={hasOlder} />;
+  return <MessageList messages={known} firstUnreadId={firstUnreadId} hasOlder={hasOlder} />;
 });

@@ -7,7 +7,7 @@ const GROUP_WITHIN_MS = 5 * MINUTE_MS;
 export const isCard = ({ kind, deletedAt }: ShownMessage) => !deletedAt && (kind === 'runCard' || kind === 'raceCard');
 
 /** What stands above a message, given the one before it. */
-export function headingsOf(message: ShownMessage, before: ShownMessage | undefined, timeZone: string) {
+function headingsOf(message: ShownMessage, before: ShownMessage | undefined, timeZone: string) {
   const day = dayOf(message.createdAt, timeZone);
   const startsDay = !before || dayOf(before.createdAt, timeZone) !== day;
   const startsGroup =
@@ -18,3 +18,21 @@ export function headingsOf(message: ShownMessage, before: ShownMessage | undefin
     Date.parse(message.createdAt) - Date.parse(before.createdAt) > GROUP_WITHIN_MS;
   return { newDay: startsDay ? day : null, startsGroup };
 }
+
+export interface ChatRow extends ReturnType<typeof headingsOf> {
+  message: ShownMessage;
+  before?: ShownMessage;
+  timeZone: string;
+}
+
+const rows = new WeakMap<ShownMessage, ChatRow>();
+
+/** A row stays the same object until its message, or the one before it, changes. */
+export const toRows = (messages: ShownMessage[], timeZone: string) =>
+  messages.map((message, at) => {
+    const [before, known] = [messages[at - 1], rows.get(message)];
+    if (known?.timeZone === timeZone && known.before === before) return known;
+    const row = { message, before, timeZone, ...headingsOf(message, before, timeZone) };
+    rows.set(message, row);
+    return row;
+  });

@@ -1,0 +1,93 @@
+import type { FlashListRef, ViewToken } from '@shopify/flash-list';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useAccount } from '../../hooks/contexts';
+import { unreadAfter } from '../../hooks/useUnread';
+import type { ChatRow } from './chatRows';
+
+const END = 'end';
+/** Within this many pixels of the end, a new message takes the reader along. */
+const NEAR_END = 80;
+const ROUNDING = 2;
+
+const indexOf = (rows: readonly ChatRow[], id?: string) => rows.findIndex(({ message }) => message.id === id);
+
+function offsetOf(list: FlashListRef<ChatRow>, anchor: string) {
+  const layout = anchor !== END && list.getLayout(indexOf(list.props.data ?? [], anchor));
+  return layout ? list.getFirstItemOffset() + layout.y : Infinity;
+}
+
+/**
+ * Holds a chat at its first unread message or at its end, whatever changes size, until the reader scrolls away.
+ * From then on it counts what they have not seen.
+ */
+export function useListPlace(rows: ChatRow[], firstUnreadId?: string) {
+  const { userId } = useAccount();
+  const list = useRef<FlashListRef<ChatRow>>(null);
+  /** A message's id, or END. */
+  const anchor = useRef<string | null>(END);
+  const lastOffset = useRef(0);
+  const wasAway = useRef(false);
+  const [openAt] = useState(() => indexOf(rows, firstUnreadId));
+  const [away, setAway] = useState(false);
+  const [seenSeq, setSeenSeq] = useState(rows.at(openAt)?.message.seq ?? 0);
+
+  const noteDistance = useCallback((toEnd: number) => {
+    wasAway.current = anchor.current !== END && toEnd > NEAR_END;
+    setAway(wasAway.current);
+  }, []);
+
+  const hold = useCallback(() => {
+    if (!list.current || !anchor.current) return;
+    const offset = offsetOf(list.current, anchor.current);
+    // The list's own scrollToEnd waits for a timer, and so shows a frame in the wrong place.
+    if (offset === Infinity) return list.current.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    list.current.scrollToOffset({ offset, animated: false });
+    noteDistance(list.current.getChildContainerDimensions().height - list.current.getWindowSize().height - offset);
+  }, [noteDistance]);
+
+  function jump() {
+    anchor.current = END;
+    hold();
+  }
+
+  const last = rows.at(-1)?.message;
+  const justSent = !!last?.unsent;
+  useLayoutEffect(() => {
+    if (justSent || !wasAway.current) anchor.current = END;
+  }, [last?.id, justSent]);
+  useLayoutEffect(() => {
+    if (firstUnreadId && !wasAway.current) anchor.current = firstUnreadId;
+  }, [firstUnreadId]);
+
+  const listProps = useMemo(
+    () => ({
+      ref: list,
+      initialScrollIndex: openAt < 0 ? undefined : openAt,
+      onCommitLayoutEffect: hold,
+      onContentSizeChange: hold,
+      onLayout: hold,
+      onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+        const offset = nativeEvent.contentOffset.y;
+        const end = nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height;
+        if (!list.current) return;
+        if (anchor.current) {
+          // Only the reader moves the list further from its anchor.
+          const wanted = Math.min(end, offsetOf(list.current, anchor.current));
+          if (Math.abs(wanted - offset) > Math.max(ROUNDING, Math.abs(wanted - lastOffset.current)))
+            anchor.current = null;
+        }
+        if (end - offset <= ROUNDING) anchor.current ??= END;
+        lastOffset.current = offset;
+        noteDistance(end - offset);
+      },
+      onViewableItemsChanged({ viewableItems }: { viewableItems: ViewToken<ChatRow | undefined>[] }) {
+        setSeenSeq((seen) => Math.max(seen, ...viewableItems.map(({ item }) => item?.message.seq ?? 0)));
+      },
+    }),
+    [hold, noteDistance, openAt],
+  );
+
+  const below = away ? rows.map(({ message }) => message) : [];
+  return { away, unseen: unreadAfter(seenSeq, below, userId).length, jump, listProps };
+}
