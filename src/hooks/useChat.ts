@@ -9,7 +9,7 @@ import { useWrites } from './useWrites';
 
 /** A conversation for as long as it is on screen: caught up, marked as read, and with its pushes held back. */
 export function useChat(conversationId: string) {
-  const { timelines, outbox, userId } = useAccount();
+  const { timelines, userId } = useAccount();
   const { pushes } = useDevice();
   const timeline = useStore(timelines.store, (all) => all[conversationId]);
   const failure = useStore(timelines.faults, (all) => all[conversationId]);

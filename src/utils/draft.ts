@@ -45,7 +45,9 @@ function changedFrom(draft: Draft, text: string, from: number): Draft {
  * settles it, or else the reading that keeps the most mentions does.
  */
 export function retyped(draft: Draft, text: string, selectedFrom?: number): Draft {
-  const starts = selectedFrom === undefined ? [Infinity, ...draft.spans.map(({ start }) => start)] : [selectedFrom];
+  const cut = Math.max(0, draft.text.length - text.length);
+  const starts =
+    selectedFrom === undefined ? [Infinity, ...draft.spans.map(({ start }) => start - cut)] : [selectedFrom];
   return starts
     .map((from) => changedFrom(draft, text, from))
     .reduce((best, other) => (other.spans.length > best.spans.length ? other : best));

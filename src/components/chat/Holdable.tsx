@@ -1,7 +1,7 @@
 import { impactAsync } from 'expo-haptics';
 import { t } from 'i18next';
-import { useCallback, useMemo, useRef } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { useCallback, useMemo } from 'react';
+import { type PointerEvent, View, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { ShownMessage } from '../../stores/writes/chat';
 import { showSheet } from '../common';
@@ -10,13 +10,17 @@ import { MessageSheet } from './MessageSheet';
 
 const HOLD_MS = 350;
 
+/** Takes a mouse from the photo, card or link that it pressed, so that its release is no click. */
+let takePointer: (() => void) | undefined;
+function notePointer({ currentTarget, nativeEvent: { pointerId } }: PointerEvent) {
+  takePointer = () => currentTarget.setPointerCapture(pointerId);
+}
+
 /** Opens a message's sheet on a long press, or by a screen reader's action. */
 export function Holdable({ message, ...view }: ViewProps & { message: ShownMessage }) {
   const place = useChatPlace();
-  const takePointer = useRef<() => void>(undefined);
   const hold = useCallback(() => {
-    // A mouse is taken from the photo, card or link under it, or its release would be a click.
-    takePointer.current?.();
+    takePointer?.();
     void impactAsync();
     showSheet(t('chat.message'), <MessageSheet message={message} place={place} />);
   }, [message, place]);
@@ -29,9 +33,7 @@ export function Holdable({ message, ...view }: ViewProps & { message: ShownMessa
         accessible={message.kind === 'text'}
         accessibilityActions={[{ name: 'longpress', label: t('chat.actions') }]}
         onAccessibilityAction={hold}
-        onPointerDown={({ currentTarget, nativeEvent: { pointerId } }) => {
-          takePointer.current = () => currentTarget.setPointerCapture(pointerId);
-        }}
+        onPointerDown={notePointer}
         {...view}
       />
     </GestureDetector>
