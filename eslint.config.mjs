@@ -40,7 +40,7 @@ const zones = [
 ];
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', '.cache', 'ios', 'android', 'test-results', 'playwright-report']),
+  globalIgnores(['**/dist', '**/.expo', 'ios', 'android', 'test-results', 'playwright-report']),
   expo,
   {
     rules: {

@@ -1,4 +1,6 @@
 import { once } from 'node:events';
+import { homedir } from 'node:os';
+import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import getPort, { portNumbers } from 'get-port';
 import { diskStorage } from '../backend/src/core/diskStorage';
@@ -23,7 +25,8 @@ async function startBackend() {
   const usual = {
     PUBLIC_URL: serverUrl,
     MAIL_FROM: 'Chatpace <hello@demo.test>',
-    MEDIA_DIR: '.cache/media',
+    // Outside the clone, as the database is, so that another clone finds the photos that it names.
+    MEDIA_DIR: join(homedir(), '.cache', 'chatpace', 'media'),
     LOG_LEVEL: 'warn',
   };
   const settings = readSettings({ ...usual, ...process.env, PORT, DATABASE_URL: database.url, SMTP_URL: mailbox.url });
