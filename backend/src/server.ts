@@ -13,6 +13,8 @@ import { registerRealtime } from './realtime';
 import { loadPushSender } from './services/notifications/devices';
 import { startWorker } from './tasks/worker';
 
+const STATEMENT_DEADLINE_MS = 60_000;
+
 /** Migrates the database and builds the server. `prepare` sees Fastify before any route is added. */
 export async function createServer(
   parts: ServerParts,
@@ -21,7 +23,7 @@ export async function createServer(
   const { DATABASE_URL, HOST, PORT, PUSH_SENDER_MODULE } = parts.settings;
   const app = await createHttp(parts.settings);
   const pool = openPool(DATABASE_URL, (error) => app.log.warn(`a database connection ended: ${error.message}`));
-  const ctx: Context = { ...parts, db: openDatabase(pool), log: app.log };
+  const ctx: Context = { ...parts, db: openDatabase(pool, STATEMENT_DEADLINE_MS), log: app.log };
 
   await tryingSetting('DATABASE_URL', () => pool.query('select'));
   await migrate(pool, app.log);

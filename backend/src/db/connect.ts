@@ -1,6 +1,6 @@
 import { CamelCasePlugin, Kysely, PostgresDialect, type Selectable } from 'kysely';
 import pg from 'pg';
-import { namingStatements } from './prepared';
+import { poolForKysely } from './statements';
 import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
@@ -34,9 +34,9 @@ export function openPool(connectionString: string, onFault: (error: Error) => vo
   return pool;
 }
 
-export function openDatabase(pool: pg.Pool): Database {
+export function openDatabase(pool: pg.Pool, deadlineMs?: number): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: namingStatements(pool) }),
+    dialect: new PostgresDialect({ pool: poolForKysely(pool, deadlineMs) }),
     plugins: [new CamelCasePlugin()],
   });
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Message } from '@chatpace/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../core/context';
-import { preparedAs } from '../../db/prepared';
+import { preparedAs } from '../../db/statements';
 import { BULLETIN_CHANNEL, IDS_PER_BULLETIN } from '../announce';
 import { BLANK } from './toMessage';
 
