@@ -1,7 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Activity, type ReactNode, useLayoutEffect, useRef, useState } from 'react';
+import { type ReactNode, Suspense, use, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Stack } from './Stack';
+
+const NEVER = new Promise<never>(() => undefined);
+
+// Not a hidden Activity: that ends FlashList's effects, after which it throws if its rows get fewer.
+const Rest = ({ resting, children }: { resting: boolean; children: ReactNode }) => (resting ? use(NEVER) : children);
 
 /**
  * Rests a list while its screen is covered and has no size. A list that measured itself then would find every row
@@ -17,7 +22,9 @@ export function Parked({ children }: { children: ReactNode }) {
   return (
     <Stack fill>
       <View ref={room} onLayout={look} style={StyleSheet.absoluteFill} />
-      <Activity mode={resting ? 'hidden' : 'visible'}>{children}</Activity>
+      <Suspense>
+        <Rest resting={resting}>{children}</Rest>
+      </Suspense>
     </Stack>
   );
 }
