@@ -80,6 +80,26 @@ test('check 5: finishing a past trail race stamps its postcard, live for the cre
   await expect(stampOn(watcher)).toBeHidden();
 });
 
+test('the list follows a finished race to Done, and its stamp waits until it is in view', async ({
+  phoneOf,
+  world,
+}) => {
+  const [crew, maya, jo] = await crewOf(world, 'Maya', 'Jo');
+  await addRace(maya, { date: world.clock.in(0).slice(0, 10), crewIds: [crew.id] });
+  for (const name of ['A', 'B', 'C']) await addRace(jo, { name, crewIds: [crew.id] });
+  const watcher = await enterCrew(await phoneOf(jo), crew, 'Races');
+  const page = await enterCrew(await phoneOf(maya), crew, 'Races');
+  await expect(card(watcher, NAME)).toBeInViewport();
+
+  await row(card(page, NAME), 'Your status').click();
+  await choice(sheet(page), 'Finished').click();
+  await expect(page.getByTestId('race-stamp')).toBeInViewport({ ratio: 1 });
+  await expect(card(watcher, NAME)).toContainText('1 finished');
+  await expect(watcher.getByTestId('race-stamp')).toHaveCount(0);
+  await card(watcher, NAME).scrollIntoViewIfNeeded();
+  await expect(watcher.getByTestId('race-stamp')).toBeInViewport({ ratio: 1 });
+});
+
 test('check 6: a link with no race on it gives the error and an empty form, and saves nothing', async ({
   phoneOf,
   world,

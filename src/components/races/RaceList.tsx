@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRaces } from '../../hooks/useRaces';
+import { useWrites } from '../../hooks/useWrites';
 import { space } from '../../theme';
 import { Blank, Button, FloatingButton, List, Section, Unloaded } from '../common';
 import { RaceCard } from './RaceCard';
@@ -17,6 +18,10 @@ interface Props {
 export function RaceList({ shows, crewId }: Props) {
   const navigation = useNavigation();
   const { races, query, today } = useRaces();
+  const saved = useWrites(
+    'race',
+    (write) => write.kind === 'race.create' || (write.kind === 'race.status' && write.change.status === 'finished'),
+  ).at(-1);
   const add = () => navigation.navigate('AddRace', { crewId });
 
   const byDate = races.filter(shows).sort((a, b) => a.date.localeCompare(b.date));
@@ -43,6 +48,7 @@ export function RaceList({ shows, crewId }: Props) {
       <List
         query={query}
         data={rows}
+        savedAt={rows.findIndex((row) => typeof row !== 'string' && row.id === saved?.raceId)}
         keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
         getItemType={(row) => (typeof row === 'string' ? 'heading' : row.kind)}
         renderItem={({ item }) => (

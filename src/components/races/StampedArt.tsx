@@ -2,8 +2,10 @@ import type { Race } from '@chatpace/contract';
 import { useIsFocused } from '@react-navigation/native';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect, useMemo } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useAccount, useMe } from '../../hooks/contexts';
+import { useInSight } from '../../hooks/useInSight';
 import { partIn } from '../../stores/writes/races';
 import { sheetStore } from '../common';
 import { RaceArt } from './art/RaceArt';
@@ -14,7 +16,7 @@ export function StampedArt({ race }: { race: Race }) {
   const { id, stamped } = race;
   const awaited = useStore(memory, (kept) => kept.unstampedRaceIds.includes(id));
   const covered = useStore(sheetStore, ({ sheet }) => stamped && awaited && sheet !== null);
-  const inView = useIsFocused() && !covered;
+  const [view, inView] = useInSight(useIsFocused() && stamped && awaited && !covered ? id : null);
   const finishSeconds = partIn(race, race.ownerId)?.finishSeconds ?? null;
 
   useEffect(() => {
@@ -30,5 +32,9 @@ export function StampedArt({ race }: { race: Race }) {
     return shown ? { finishSeconds, landing: awaited, onLanded } : null;
   }, [shown, finishSeconds, awaited, id, memory]);
 
-  return <RaceArt race={race} units={useMe().units} stamp={stamp} />;
+  return (
+    <View ref={view} collapsable={false}>
+      <RaceArt race={race} units={useMe().units} stamp={stamp} />
+    </View>
+  );
 }

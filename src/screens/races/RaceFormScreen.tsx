@@ -29,7 +29,7 @@ import { raceFormSchema } from './raceForm';
 
 export function RaceFormScreen({ route: { params } }: ScreenProps<'RaceForm'>) {
   const { WhenPicker } = useDevice();
-  const { outbox, newId, userId } = useAccount();
+  const { outbox, memory, newId, userId } = useAccount();
   const { units, timeZone } = useMe();
   const today = useToday(timeZone);
   // The id decides the card's looks, so the preview needs it from the start.
@@ -75,6 +75,8 @@ export function RaceFormScreen({ route: { params } }: ScreenProps<'RaceForm'>) {
     );
     if (original && status && status !== own?.status)
       void outbox.add({ kind: 'race.status', raceId, change: { status } });
+    // A race that is added as finished has its stamp land too.
+    if (!original) memory.setState((kept) => ({ unstampedRaceIds: [...kept.unstampedRaceIds, raceId] }));
     leave();
   });
 

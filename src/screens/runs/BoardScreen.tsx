@@ -10,6 +10,7 @@ import { RunCard } from '../../components/runs/RunCard';
 import { useCrew } from '../../hooks/contexts';
 import { useBoard } from '../../hooks/runs';
 import { useNow } from '../../hooks/useNow';
+import { useWrites } from '../../hooks/useWrites';
 import type { ShownRun } from '../../stores/writes/runs';
 import { space } from '../../theme';
 import { weekOf } from '../../utils/runLabels';
@@ -19,6 +20,7 @@ export function BoardScreen() {
   const crew = useCrew();
   const { runs, notices, query } = useBoard();
   const now = useNow();
+  const posted = useWrites('run', (write) => write.kind === 'run.create').at(-1);
   const post = () => navigation.navigate('RunForm', { crewId: crew.id });
 
   const top = (
@@ -52,6 +54,7 @@ export function BoardScreen() {
         <List
           query={query}
           data={runs}
+          savedAt={runs.findIndex((run) => run.id === posted?.runId)}
           renderItem={renderRun}
           keyExtractor={(run) => run.id}
           getItemType={(_, index) => (index === 0 ? 'next' : 'later')}
