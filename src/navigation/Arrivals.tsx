@@ -13,8 +13,7 @@ import { explain, isPassing } from '../services/failure';
 function showing({ crewId, runId, conversationId }: PushTarget) {
   if (!crewId) return CommonActions.navigate(conversationId ? 'Dm' : 'Home', { conversationId });
   if (!runId) return CommonActions.reset(crewStack(crewId, conversationId ? 'Chat' : 'Board'));
-  const run = { name: 'Run', params: { crewId, runId, tab: conversationId ? 'thread' : 'details' } };
-  return CommonActions.reset({ index: 2, routes: [...crewStack(crewId).routes, run] });
+  return CommonActions.navigate('Run', { crewId, runId, tab: conversationId ? 'thread' : 'details' });
 }
 
 /** Takes the user to where an invite, a run's link or a tapped notification leads. */

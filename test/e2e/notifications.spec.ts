@@ -1,7 +1,7 @@
 import { api, DAY_MS } from '@chatpace/contract';
 import { crewOf, postRun } from '../support/things';
 import { expect, test } from './support/fixtures';
-import { button, choice, enterCrew, goBack, message, openTab, row, sheet, text } from './support/moves';
+import { button, choice, enterCrew, field, goBack, message, openTab, row, sheet, text } from './support/moves';
 
 test('check 9: a member who muted the crew gets no push, and their unread count rises', async ({ phoneOf, world }) => {
   const [crew, maya, jo, sam] = await crewOf(world, 'Maya', 'Jo', 'Sam');
@@ -47,4 +47,24 @@ test('check 10: someone at +09:00 who is In for tomorrow is reminded at 18:00 th
   await world.tick();
   await row(page, 'Tomorrow: Bridge loop').click();
   await expect(text(page, 'Posted by Maya')).toBeVisible();
+});
+
+test('a push that is tapped from inside a form loses nothing that was typed', async ({ phoneOf, world }) => {
+  const [crew, maya, jo] = await crewOf(world, 'Maya', 'Jo');
+  const run = await postRun(world, jo, crew);
+  const page = await enterCrew(await phoneOf(jo), crew);
+  await button(page, 'New run').click();
+  await field(page, 'Title').fill('Half typed');
+  async function tapPush(conversationId, words) {
+    await maya.say(conversationId, words);
+    await world.runJobs();
+    await page.locator('.banner', { hasText: words }).click();
+  }
+
+  await tapPush(run.id, 'Which gate?');
+  await expect(message(page, 'Which gate?')).toBeVisible();
+  await goBack(page);
+  await tapPush(crew.id, 'Who’s up?');
+  await button(sheet(page), 'Keep editing').click();
+  await expect(field(page, 'Title')).toHaveValue('Half typed');
 });
