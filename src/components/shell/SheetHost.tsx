@@ -5,7 +5,7 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { t } from 'i18next';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,6 +34,13 @@ function Sheet({ sheet: { key, title, content, tall }, closing }: { sheet: OpenS
   const { top, bottom } = useSafeAreaInsets();
   const keyboard = useKeyboardState((state) => (tall ? state.height : 0));
   const sheet = useRef<BottomSheet>(null);
+
+  // The second half of a double tap must neither dismiss the sheet nor answer it.
+  const [opening, setOpening] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setOpening(false), motion.slow);
+    return () => clearTimeout(timer);
+  }, []);
 
   useEffect(() => {
     if (!closing) return;
@@ -90,6 +97,7 @@ function Sheet({ sheet: { key, title, content, tall }, closing }: { sheet: OpenS
           </Stack>
         </BottomSheetScrollView>
       </BottomSheet>
+      {opening && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
