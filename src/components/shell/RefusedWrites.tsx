@@ -7,15 +7,23 @@ import type { Area, Entry } from '../../stores/writes';
 import { Button, copyText, Fact, Stack, Txt } from '../common';
 import { Strip } from './Strip';
 
-/** What the user typed into a write, which must not be lost with it. */
-function typedIn(entry: Entry) {
-  if (entry.kind === 'chat.send') return entry.message.body;
-  if (entry.kind === 'chat.edit') return entry.body;
-  if (entry.kind === 'run.create') return entry.run.title;
-  if (entry.kind === 'run.update') return entry.changes.details;
-  if (entry.kind === 'race.create') return entry.race.name;
-  return entry.kind === 'spot.create' ? entry.spot.name : undefined;
+const TYPED_FIELDS = ['body', 'title', 'name', 'location', 'paceNote', 'note', 'details', 'sourceUrl', 'reason'];
+
+function fieldsOf(entry: Entry): Record<string, unknown> {
+  if ('changes' in entry) return entry.changes;
+  if (entry.kind === 'chat.send') return entry.message;
+  if (entry.kind === 'chat.edit') return { body: entry.body };
+  if (entry.kind === 'run.create') return entry.run;
+  if (entry.kind === 'race.create') return entry.race;
+  if (entry.kind === 'spot.create') return entry.spot;
+  return entry.kind === 'profile.report' ? entry.report : {};
 }
+
+/** What the user typed into a write, which must not be lost with it. */
+const typedIn = (entry: Entry) =>
+  TYPED_FIELDS.map((field) => fieldsOf(entry)[field])
+    .filter(Boolean)
+    .join('\n');
 
 /** Shows the oldest write that the server refused, until it is sent again or discarded. */
 export function RefusedWrites({ conversationId }: { conversationId?: string }) {
