@@ -157,3 +157,29 @@ test('an owner passes the crew on and leaves, and the next owner deletes it by t
     await expect(text(heir, shown)).toBeVisible();
   }
 });
+
+test('a sheet that is open goes with the crew when its reader is removed', async ({ phoneOf, world }) => {
+  const [crew, maya, jo] = await crewOf(world, 'Maya', 'Jo');
+  await postRun(world, maya, crew);
+  const page = await enterCrew(await phoneOf(jo), crew);
+  await row(page, '1 in').click();
+  await expect(sheet(page)).toContainText('Maya');
+  await maya.call(api.removeMember, { params: { id: crew.id, userId: jo.id } });
+  await expect(sheet(page)).toBeHidden();
+});
+
+test('a save that is answered after its form was left moves the user nowhere', async ({ phoneOf, world }) => {
+  const [crew, maya] = await crewOf(world, 'Maya');
+  const page = await enterCrew(await phoneOf(maya), crew);
+  await button(page, 'Crew settings').click();
+  await row(page, 'Crew details').click();
+  await field(page, 'Crew name').fill('Dusk Patrol');
+  const held = new Promise((hold) => page.route(`**/crews/${crew.id}`, hold, { times: 1 }));
+  await button(page, 'Save').click();
+  await goBack(page);
+  await button(sheet(page), 'Discard').click();
+  await Promise.all([page.waitForResponse(`**/crews/${crew.id}`), (await held).continue()]);
+  await expect(text(page, 'Dusk Patrol')).toBeVisible();
+  await goBack(page);
+  await expect(text(page, 'No runs yet')).toBeVisible();
+});

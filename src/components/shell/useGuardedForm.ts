@@ -35,6 +35,8 @@ export function useGuardedForm<Typed extends FieldValues, Checked>(
   });
 
   function leave(go = () => navigation.goBack()) {
+    // A slow answer can come when the user is already somewhere else.
+    if (!navigation.isFocused()) return;
     saved.current = true;
     go();
   }

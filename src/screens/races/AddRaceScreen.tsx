@@ -16,8 +16,8 @@ const Description = z.object({ text: DraftSource.shape.text.unwrap().min(1) });
 export function AddRaceScreen({ navigation, route: { params } }: ScreenProps<'AddRace'>) {
   const { call } = useAccount();
   const { control, submit, leave } = useGuardedForm(Description, { text: '' });
-  const openForm = (start?: ScreenProps<'RaceForm'>['route']['params']) =>
-    navigation.isFocused() && leave(() => navigation.replace('RaceForm', { ...params, ...start }));
+  const openForm = (start: ScreenProps<'RaceForm'>['route']['params']) =>
+    leave(() => navigation.replace('RaceForm', { ...params, ...start }));
 
   const read = useOnlineAction(async ({ text }: { text: string }) => {
     const url =
@@ -44,7 +44,7 @@ export function AddRaceScreen({ navigation, route: { params } }: ScreenProps<'Ad
         label={t('races.describe')}
         placeholder={t('races.describeHint')}
       />
-      <Button look="outlined" title={t('races.byHand')} onPress={openForm} />
+      <Button look="outlined" title={t('races.byHand')} onPress={() => navigation.replace('RaceForm', params)} />
     </FormScreen>
   );
 }
