@@ -25,6 +25,7 @@ export function countdownLabel(startsAt: string, timeZone: string, now: number) 
 }
 
 export function weekOf(startsAt: string, timeZone: string, now: number) {
+  if (Date.parse(startsAt) - now < MINUTE_MS) return 'happeningNow';
   const weeks = weeksBetween(dayOf(now, timeZone), dayOf(startsAt, timeZone));
   if (weeks <= 0) return 'thisWeek';
   return weeks === 1 ? 'nextWeek' : 'later';

@@ -9,7 +9,6 @@ import { idsWith } from './Attendees';
 import { JoinRunButton } from './JoinRunButton';
 import { RunStanding } from './RunStanding';
 import { RunSummary } from './RunSummary';
-import { ThreadCount } from './ThreadCount';
 
 const USUAL_HEIGHT = 133;
 
@@ -28,9 +27,7 @@ export function ChatRunCard({ runId }: { runId: string }) {
   const going = idsWith(run, 'in');
   return (
     <Card role="article" aria-label={run.title} style={styles.card}>
-      <RunSummary run={run}>
-        <ThreadCount count={run.threadCount} />
-      </RunSummary>
+      <RunSummary run={run} />
       {run.state !== 'cancelled' && (
         <Stack row wrap spread style={styles.foot}>
           <AvatarStack

@@ -3,12 +3,11 @@ import { t } from 'i18next';
 import { StyleSheet } from 'react-native';
 import { useAccount, useCrew } from '../../hooks/contexts';
 import { space } from '../../theme';
-import { Blank, Card, List, Stack, Unloaded } from '../common';
+import { Blank, Card, List, Unloaded } from '../common';
 import { AvatarStack } from '../people/AvatarStack';
 import { idsWith } from './Attendees';
 import { RunStanding } from './RunStanding';
 import { RunSummary } from './RunSummary';
-import { ThreadCount } from './ThreadCount';
 
 export function PastRuns() {
   // Time alone makes a run past, up to a minute before any event says so.
@@ -29,14 +28,12 @@ export function PastRuns() {
         return (
           <Card role="article" aria-label={run.title} style={styles.card}>
             <RunSummary run={run} />
-            <Stack row wrap spread gap="sm">
-              {run.state === 'cancelled' ? (
-                <RunStanding run={run} />
-              ) : (
-                <AvatarStack userIds={went} caption={t('runs.countWent', { count: went.length })} />
-              )}
-              <ThreadCount count={run.threadCount} />
-            </Stack>
+
+            {run.state === 'cancelled' ? (
+              <RunStanding run={run} />
+            ) : (
+              <AvatarStack userIds={went} caption={t('runs.countWent', { count: went.length })} />
+            )}
           </Card>
         );
       }}

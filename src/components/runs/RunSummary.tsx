@@ -1,7 +1,6 @@
 import type { Run } from '@chatpace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
-import type { ReactNode } from 'react';
 import { useCrew, useMe } from '../../hooks/contexts';
 import { useToday } from '../../hooks/useNow';
 import { printDay } from '../../utils/days';
@@ -10,10 +9,11 @@ import { dotted } from '../../utils/dotted';
 import { ownTimeLabel } from '../../utils/runLabels';
 import { clockLabel, dayOf } from '../../utils/zonedTime';
 import { Icon, Stack, Tap, Txt } from '../common';
+import { ThreadCount } from './ThreadCount';
 import { DateTile } from './DateTile';
 
 /** A run's date, title and main facts. A tap opens the run. */
-export function RunSummary({ run, children }: { run: Run; children?: ReactNode }) {
+export function RunSummary({ run }: { run: Run }) {
   const navigation = useNavigation();
   const { timeZone } = useCrew();
   const me = useMe();
@@ -43,7 +43,7 @@ export function RunSummary({ run, children }: { run: Run; children?: ReactNode }
           <Txt kind="note" tone="quiet">
             {facts}
           </Txt>
-          {children}
+          <ThreadCount count={run.threadCount} />
         </Stack>
       </Stack>
     </Tap>
