@@ -12,6 +12,7 @@ import { Replies } from './Replies';
 import { RunFacts } from './RunFacts';
 import { RunStanding } from './RunStanding';
 import { SpotLine } from './SpotLine';
+import { ThreadCount } from './ThreadCount';
 
 export const NextRunCard = memo(function NextRunCard({ run }: { run: ShownRun }) {
   const navigation = useNavigation();
@@ -25,8 +26,12 @@ export const NextRunCard = memo(function NextRunCard({ run }: { run: ShownRun })
         <Badge text={countdown} />
       </Stack>
       <View>
-        <Tap onPress={() => navigation.navigate('Run', { crewId: run.crewId, runId: run.id })}>
+        <Tap
+          style={{ gap: space.xs }}
+          onPress={() => navigation.navigate('Run', { crewId: run.crewId, runId: run.id })}
+        >
           <RunFacts run={run} />
+          <ThreadCount count={run.threadCount} />
         </Tap>
         <SpotLine spot={run.spot} lines={2} />
       </View>

@@ -9,7 +9,6 @@ import { distanceLabel } from '../../utils/distance';
 import { ownTimeLabel } from '../../utils/runLabels';
 import { clockLabel, dayOf } from '../../utils/zonedTime';
 import { Fact, Stack, Txt } from '../common';
-import { ThreadCount } from './ThreadCount';
 
 /** A run's time in large figures, its title, and how far and how fast it goes. */
 export function RunFacts({ run }: { run: Run }) {
@@ -35,7 +34,6 @@ export function RunFacts({ run }: { run: Run }) {
         {!!run.paceNote && <Fact icon="speedometer-outline" text={run.paceNote} />}
         {!!run.seriesId && <Fact icon="repeat" text={t('runs.weekly')} />}
         {!!ownTime && <Fact icon="globe-outline" text={ownTime} />}
-        <ThreadCount count={run.threadCount} />
       </Stack>
     </Stack>
   );
