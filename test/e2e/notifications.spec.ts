@@ -1,7 +1,19 @@
 import { api, DAY_MS } from '@chatpace/contract';
 import { crewOf, postRun } from '../support/things';
 import { expect, test } from './support/fixtures';
-import { button, choice, enterCrew, field, goBack, message, openTab, row, sheet, text } from './support/moves';
+import {
+  button,
+  choice,
+  enterCrew,
+  field,
+  goBack,
+  goOnline,
+  message,
+  openTab,
+  row,
+  sheet,
+  text,
+} from './support/moves';
 
 test('check 9: a member who muted the crew gets no push, and their unread count rises', async ({ phoneOf, world }) => {
   const [crew, maya, jo, sam] = await crewOf(world, 'Maya', 'Jo', 'Sam');
@@ -67,4 +79,21 @@ test('a push that is tapped from inside a form loses nothing that was typed', as
   await tapPush(crew.id, 'Who’s up?');
   await button(sheet(page), 'Keep editing').click();
   await expect(field(page, 'Title')).toHaveValue('Half typed');
+});
+
+test('a mute that is set offline shows that it is waiting, until it is sent', async ({ phoneOf, world }) => {
+  const [crew, maya] = await crewOf(world, 'Maya');
+  const page = await phoneOf(maya);
+  await openTab(page, 'Profile');
+  await row(page, 'Mutes').click();
+  await row(page, crew.name).click();
+  page.link.down();
+  await button(sheet(page), 'Mute').click();
+  await expect(row(page, crew.name)).toContainText('Messages muted · Waiting to send');
+  await goBack(page);
+  await expect(text(page, 'Waiting to send')).toBeVisible();
+
+  await goOnline(page);
+  await expect(text(page, 'Waiting to send')).toBeHidden();
+  expect(await maya.call(api.listMutes)).toHaveLength(1);
 });

@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { useAccount, useMe } from '../../hooks/contexts';
 import { useMuteOf } from '../../hooks/conversations';
 import { useNow } from '../../hooks/useNow';
+import { useWrites } from '../../hooks/useWrites';
+import { dotted } from '../../utils/dotted';
 import { whenLabel } from '../../utils/runLabels';
 import { Button, closingSheet, ListRow, Segments, showSheet, Stack } from '../common';
 
@@ -50,16 +52,22 @@ function MuteSheet({ conversationId, mute }: { conversationId: string; mute?: Mu
 /** A conversation's mute: its icon, its state in words, and the sheet that changes it. */
 export function useMuteControl() {
   const muteOf = useMuteOf();
+  const writes = useWrites('profile');
   const { timeZone } = useMe();
   const now = useNow();
 
   return (conversationId: string, name: string) => {
     const mute = muteOf(conversationId);
     const state = t(`mutes.states.${mute?.level ?? 'off'}`);
+    const note = mute?.until ? t('mutes.until', { state, when: whenLabel(mute.until, timeZone, now) }) : state;
+    const bell = mute ? 'notifications-off-outline' : 'notifications-outline';
+    const waiting = writes.some(
+      (write) => write.kind === 'profile.mute' && write.conversationId === conversationId && !write.refusal,
+    );
     return {
-      icon: mute ? ('notifications-off-outline' as const) : ('notifications-outline' as const),
-      note: mute?.until ? t('mutes.until', { state, when: whenLabel(mute.until, timeZone, now) }) : state,
+      icon: waiting ? 'time-outline' : bell,
+      note: dotted(note, waiting && t('common.waiting')),
       onPress: () => showSheet(t('mutes.title', { name }), <MuteSheet conversationId={conversationId} mute={mute} />),
-    };
+    } as const;
   };
 }

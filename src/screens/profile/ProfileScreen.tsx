@@ -1,12 +1,14 @@
 import { type MeChanges, Units, zoneLabel } from '@chatpace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
-import { Card, confirm, ListRow, Scroll, Section, Segments, SwitchRow } from '../../components/common';
+import { Card, Icon, confirm, ListRow, Scroll, Section, Segments, SwitchRow } from '../../components/common';
 import { showZonePicker } from '../../components/people/ZonePicker';
 import { ProfileHead } from '../../components/profile/ProfileHead';
 import { Screen } from '../../components/shell/Screen';
 import { LegalLinks } from '../../components/signIn/LegalLinks';
 import { useAccount, useGate, useMe } from '../../hooks/contexts';
+import { useDebounced } from '../../hooks/useDebounced';
+import { useWrites } from '../../hooks/useWrites';
 import { deviceZone } from '../../hooks/region';
 import { APPEARANCES } from '../../stores/gate';
 import { useStore } from 'zustand';
@@ -20,6 +22,7 @@ export function ProfileScreen() {
   const { outbox } = useAccount();
   const me = useMe();
   const appearance = useStore(choices, (chosen) => chosen.appearance);
+  const waiting = useDebounced(useWrites('profile').some((write) => !write.refusal));
   const change = (changes: MeChanges) => void outbox.add({ kind: 'profile.update', changes });
 
   const pickZone = () =>
@@ -47,7 +50,12 @@ export function ProfileScreen() {
   }
 
   return (
-    <Screen title={t('common.tabs.Profile')} onBack={null}>
+    <Screen
+      title={t('common.tabs.Profile')}
+      subtitle={waiting ? t('common.waiting') : undefined}
+      mark={<Icon name="time-outline" tone="quiet" scale="sm" />}
+      onBack={null}
+    >
       <Scroll>
         <ProfileHead />
         <Card rows>
