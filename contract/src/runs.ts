@@ -69,7 +69,11 @@ export type NewRun = z.infer<typeof NewRun>;
 export const Reach = z.enum(['this', 'later']);
 export type Reach = z.infer<typeof Reach>;
 
-export const RunChanges = RunFields.partial().extend({ reach: Reach.default('this') });
+export const RunChanges = RunFields.partial().extend({
+  reach: Reach.default('this'),
+  /** The details that the edit began from. What "Add to details" has appended since is then kept. */
+  detailsBefore: RunFields.shape.details.optional(),
+});
 export type RunChanges = z.infer<typeof RunChanges>;
 
 export const Cancellation = z.object({ reason: line(LIMITS.cancelReason).default(''), reach: Reach.default('this') });

@@ -121,6 +121,20 @@ test('Add to details appends once, survives a simultaneous edit, and names only 
   });
 });
 
+test('an edit of the details keeps the lines added since it began, also on a series’ later dates', async () => {
+  const [crew, maya] = await crewOf(world, 'Maya');
+  const run = await postRun(world, maya, crew, { details: 'Two loops.', weekly: true });
+  for (const date of await maya.call(api.getBoard, at(crew))) {
+    await maya.call(api.addToDetails, at(date, { messageId: (await maya.say(date.id, 'lights')).id }));
+  }
+  const allDetails = async () => (await maya.call(api.getBoard, at(crew))).map((date) => date.details);
+
+  await maya.call(api.updateRun, at(run, { details: 'Three.', detailsBefore: 'Two loops.', reach: 'later' }));
+  expect(await allDetails()).toEqual(Array(2).fill('Three.\n\n— Maya: lights'));
+  await maya.call(api.updateRun, at(run, { details: 'Three.', detailsBefore: 'Three.\n\n— Maya: lights' }));
+  expect((await allDetails())[0]).toBe('Three.');
+});
+
 test('moving a spot’s pin tells those who are going there, and changing its note does not', async () => {
   const [crew, maya, jo] = await crewOf(world, 'Maya', 'Jo');
   const spot = await addSpot(maya, crew);

@@ -40,7 +40,7 @@ export function RunFormScreen({ navigation, route }: ScreenProps<'RunForm'>) {
         kind: 'run.update',
         crewId,
         runId: editId,
-        changes: { ...changedFields(original, fields), reach },
+        changes: { ...changedFields(original, fields), reach, detailsBefore: original.details },
         spot,
       });
       return leave();

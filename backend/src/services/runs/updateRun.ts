@@ -8,7 +8,22 @@ import { announceRun, holdRun, requireFuture, requireUpcoming, type RunRow } fro
 import { readRun } from './readRuns';
 import { extendSeries, laterDates, startOfWeek } from './series';
 
-async function changeDate(ctx: Context, userId: string, run: RunRow, fields: Partial<RunTemplate>, startsAt: Date) {
+type DateChanges = Partial<RunTemplate> & { startsAt: Date; detailsBefore?: string };
+
+/** The lines that "Add to details" has put after `before`. */
+function linesAddedSince(before: string, details: string) {
+  const added = details.startsWith(before) ? details.slice(before.length).trimStart() : '';
+  return added.startsWith('— ') ? added : '';
+}
+
+async function changeDate(
+  ctx: Context,
+  userId: string,
+  run: RunRow,
+  { startsAt, detailsBefore, ...fields }: DateChanges,
+) {
+  const added = linesAddedSince(detailsBefore ?? run.details, run.details);
+  if (fields.details?.includes(added) === false) fields.details = `${fields.details}\n\n${added}`.trimStart();
   await ctx.db
     .updateTable('runs')
     .set({ ...fields, startsAt })
@@ -26,7 +41,7 @@ export function updateRun(
   outer: Context,
   userId: string,
   runId: string,
-  { reach, startsAt: start, ...fields }: RunChanges,
+  { reach, startsAt: start, detailsBefore, ...fields }: RunChanges,
 ) {
   return atomically(outer, async (ctx) => {
     const { run, series, timeZone } = await holdRun(ctx, userId, runId);
@@ -35,7 +50,7 @@ export function updateRun(
     const startsAt = start ? new Date(start) : run.startsAt;
     const retimed = startsAt.getTime() !== run.startsAt.getTime();
     if (retimed) requireFuture(ctx, startsAt);
-    await changeDate(ctx, userId, run, fields, startsAt);
+    await changeDate(ctx, userId, run, { ...fields, startsAt, detailsBefore });
 
     if (series && reach === 'later') {
       const anchor = { anchorAt: startsAt, anchorWeek: run.seriesWeek };
@@ -46,13 +61,11 @@ export function updateRun(
         .where('id', '=', series.id)
         .execute();
       for (const later of await laterDates(ctx, run)) {
-        await changeDate(
-          ctx,
-          userId,
-          later,
-          fields,
-          retimed ? startOfWeek(anchor, later.seriesWeek, timeZone) : later.startsAt,
-        );
+        await changeDate(ctx, userId, later, {
+          ...fields,
+          startsAt: retimed ? startOfWeek(anchor, later.seriesWeek, timeZone) : later.startsAt,
+          detailsBefore: series.template.details,
+        });
       }
     }
     if (series) await extendSeries(ctx, series.id);
