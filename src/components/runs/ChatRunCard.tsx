@@ -25,6 +25,7 @@ export function ChatRunCard({ runId }: { runId: string }) {
   }
 
   const going = idsWith(run, 'in');
+  const considering = run.state === 'upcoming' ? idsWith(run, 'considering').length : 0;
   return (
     <Card role="article" aria-label={run.title} style={styles.card}>
       <RunSummary run={run} />
@@ -33,7 +34,10 @@ export function ChatRunCard({ runId }: { runId: string }) {
           <AvatarStack
             userIds={going}
             arriving={run.rsvpWaiting}
-            caption={t('runs.countIn', { count: going.length })}
+            caption={
+              t('runs.countIn', { count: going.length }) +
+              (considering > 0 ? `\n${t('runs.countConsidering', { count: considering })}` : '')
+            }
           />
           {run.state === 'past' ? <Badge quiet text={t('runs.past')} /> : <JoinRunButton run={run} />}
         </Stack>

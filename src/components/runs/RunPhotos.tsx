@@ -1,3 +1,4 @@
+import type { Run } from '@chatpace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { t } from 'i18next';
@@ -7,20 +8,20 @@ import { corner, space, themed } from '../../theme';
 import { Blank, Button, List, ServerImage, Tap, Unloaded } from '../common';
 
 interface Props {
-  conversationId: string;
+  run: Run;
   onOpenThread: () => void;
 }
 
 /** A thread's photos together. Until they are fetched, it shows those that the phone holds. */
-export function RunPhotos({ conversationId, onOpenThread }: Props) {
+export function RunPhotos({ run: { conversationId, threadCount }, onOpenThread }: Props) {
   const styles = useStyles();
   const navigation = useNavigation();
   const identify = useIdentify();
   const { queries, timelines } = useAccount();
   const query = useInfiniteQuery(queries.photos(conversationId));
   const held = useStore(timelines.store, (all) => all[conversationId]);
-  const pages = query.data?.pages ?? (held && [held]);
-  if (!pages) return <Unloaded shape="cards" failure={query.failureReason} />;
+  const pages = query.data?.pages ?? (held ? [held] : []);
+  if (pages.length === 0 && threadCount > 0) return <Unloaded shape="cards" failure={query.failureReason} />;
 
   const photos = pages
     .flatMap((page) => [...page.messages].reverse())

@@ -1,6 +1,7 @@
 import { type MeChanges, Units, zoneLabel } from '@chatpace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
+import { useStore } from 'zustand';
 import { Card, Icon, confirm, ListRow, Scroll, Section, Segments, SwitchRow } from '../../components/common';
 import { showZonePicker } from '../../components/people/ZonePicker';
 import { ProfileHead } from '../../components/profile/ProfileHead';
@@ -11,7 +12,7 @@ import { useDebounced } from '../../hooks/useDebounced';
 import { useWrites } from '../../hooks/useWrites';
 import { deviceZone } from '../../hooks/region';
 import { APPEARANCES } from '../../stores/gate';
-import { useStore } from 'zustand';
+import { countUnsent } from '../../stores/writes';
 import { dotted } from '../../utils/dotted';
 
 const TOGGLES = ['notifyMessages', 'notifyMentions', 'notifyDms', 'notifyReminders', 'notifyRunChanges'] as const;
@@ -37,7 +38,7 @@ export function ProfileScreen() {
     });
 
   function askToSignOut() {
-    const count = outbox.entries.filter(({ kind }) => kind !== 'chat.read').length;
+    const count = countUnsent(outbox.entries);
     confirm(
       {
         title: t('profile.signOutTitle'),

@@ -75,9 +75,7 @@ export function RunScreen({ navigation, route }: ScreenProps<'Run'>) {
       {tab === 'thread' && (
         <CrewChat conversationId={run.conversationId} emptyText={t('chat.emptyThread')} leadsRun={leads} />
       )}
-      {tab === 'photos' && (
-        <RunPhotos conversationId={run.conversationId} onOpenThread={() => navigation.setParams({ tab: 'thread' })} />
-      )}
+      {tab === 'photos' && <RunPhotos run={run} onOpenThread={() => navigation.setParams({ tab: 'thread' })} />}
     </Screen>
   );
 }

@@ -16,6 +16,9 @@ export type Entry<W extends Write = Write> = Queued<W>;
 export type Area = 'chat' | 'run' | 'race' | 'spot' | 'profile';
 export type WriteIn<A extends Area> = Extract<Write, { kind: `${A}.${string}` }>;
 
+/** The changes that the user knows they made. */
+export const countUnsent = (writes: Write[]) => writes.filter(({ kind }) => kind !== 'chat.read').length;
+
 export const isIn = <A extends Area>(area: A, write: Write): write is WriteIn<A> => write.kind.startsWith(`${area}.`);
 
 function handleByArea(parts: AccountParts, write: Write, key: string): Handling<Write> {

@@ -43,8 +43,10 @@ async function send(call: Call, write: RaceWrite) {
   }
 }
 
-export const handleRace = ({ call, cache, queries }: AccountParts, write: RaceWrite): Handling<RaceWrite> => ({
+export const handleRace = ({ call, cache, queries, warn }: AccountParts, write: RaceWrite): Handling<RaceWrite> => ({
   lane: `race:${write.raceId}`,
+  // A status is refused only when its race is gone, and then there is nothing to retry.
+  onRefused: ['race.status', 'race.join', 'race.leave'].includes(write.kind) ? warn : undefined,
   async send() {
     const race = await send(call, write);
     cache.settle(queries.races, (races) => (race ? including(races, race) : without(races, write.raceId)));

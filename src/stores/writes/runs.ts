@@ -106,13 +106,29 @@ function withWrite(run: ShownRun, write: RunWrite, userId: string): ShownRun {
   }
 }
 
+const reachesLater = (write: RunWrite) =>
+  (write.kind === 'run.update' && write.changes.reach === 'later') ||
+  (write.kind === 'run.cancel' && write.cancellation.reach === 'later');
+
 /** Runs as they will be once these writes are through. A run that none of them touches stays the same object. */
 export function withRunWrites(runs: ShownRun[], entries: Queued<RunWrite>[], userId: string) {
   return entries.reduce<ShownRun[]>((shown, entry) => {
     const { runId: id, crewId } = entry;
     if (entry.refusal) return shown;
     if (entry.kind !== 'run.create' || shown.some((run) => run.id === id)) {
-      return shown.map((run) => (run.id === id ? withWrite(run, entry, userId) : run));
+      const target = shown.find((run) => run.id === id);
+      return shown.map((run) => {
+        if (run === target) return withWrite(run, entry, userId);
+        if (
+          !target ||
+          !reachesLater(entry) ||
+          run.seriesId !== (target.seriesId ?? id) ||
+          run.startsAt < target.startsAt
+        )
+          return run;
+        // Only the server can tell a later date's new time.
+        return entry.kind === 'run.cancel' ? withWrite(run, entry, userId) : { ...run, waiting: true };
+      });
     }
     const origin = { id, crewId, conversationId: id, seriesId: entry.run.weekly ? id : null, createdBy: userId };
     const fresh = { state: 'upcoming', cancelReason: null, threadCount: 0, waiting: true } as const;
