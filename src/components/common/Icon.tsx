@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { size, type Tone, usePalette } from '../../theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -11,7 +12,7 @@ interface Props {
   label?: string;
 }
 
-export function Icon({ name, tone = 'text', scale = 'md', label }: Props) {
+export const Icon = memo(function Icon({ name, tone = 'text', scale = 'md', label }: Props) {
   const meaning = label ? ({ role: 'img', 'aria-label': label } as const) : { 'aria-hidden': true };
   return <Ionicons name={name} size={size.icon[scale]} color={usePalette()[tone]} {...meaning} />;
-}
+});

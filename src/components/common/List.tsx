@@ -5,6 +5,9 @@ import { useAccount } from '../../hooks/contexts';
 import { motion, size, space } from '../../theme';
 import { Parked } from './Parked';
 
+/** Pixels of rows kept ready beyond each edge. */
+export const DRAWN_AHEAD = 250;
+
 interface Props<Item> extends FlashListProps<Item> {
   /** What a pull waits for. */
   query: { isFetching: boolean; failureCount: number };
@@ -37,6 +40,7 @@ export function List<Item>({ query, savedAt = -1, ...list }: Props<Item>) {
     <Parked>
       <FlashList
         ref={rows}
+        drawDistance={DRAWN_AHEAD}
         refreshing={pulled}
         onRefresh={refresh}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -20,8 +20,10 @@ export function Stack({ gap, row, fill, wrap, spread, centred, style, ...rest }:
     spread && styles.spread,
     centred && styles.centred,
   ];
-  return <View {...rest} style={[shape, gap && { gap: space[gap] }, style]} />;
+  return <View {...rest} style={[shape, gap && gaps[gap], style]} />;
 }
+
+const gaps = StyleSheet.create(Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])));
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },

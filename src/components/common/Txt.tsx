@@ -1,5 +1,5 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { type Tone, typeScale, usePalette } from '../../theme';
+import { themed, type Tone, typeScale } from '../../theme';
 
 interface Props extends TextProps {
   kind?: keyof typeof typeScale;
@@ -11,16 +11,20 @@ interface Props extends TextProps {
 const LARGEST_SCALED = 30;
 
 export function Txt({ kind = 'body', tone = 'text', centred, style, ...rest }: Props) {
-  const color = usePalette()[tone];
+  const ink = useInks()[tone];
   const growth = Math.max(1.2, Math.min(2, LARGEST_SCALED / typeScale[kind].fontSize));
   return (
     <Text
       maxFontSizeMultiplier={growth}
       {...rest}
-      style={[styles.base, styles[kind], centred && styles.centred, { color }, style]}
+      style={[styles.base, styles[kind], centred && styles.centred, ink, style]}
     />
   );
 }
+
+const useInks = themed((palette) =>
+  Object.fromEntries(Object.entries(palette).map(([tone, color]) => [tone, { color }])),
+);
 
 const styles = StyleSheet.create({
   ...typeScale,
