@@ -1,7 +1,7 @@
 import { LIMITS, type Message } from '@chatpace/contract';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import type { Timeline } from '../stores/timelines';
+import type { Timeline, Timelines } from '../stores/timelines';
 import { useAccount } from './contexts';
 
 /** A chat whose first unread message is further back than this opens at its end. */
@@ -18,6 +18,12 @@ const countUnread = (timeline: Timeline, userId: string) =>
 function mustPageBack(timeline: Timeline | undefined, toSeq: number) {
   const missing = (timeline?.oldestSeq ?? 0) - toSeq;
   return missing > 0 && missing <= MOST_PAGES * LIMITS.messagePage;
+}
+
+/** Loads every message after this seq, unless it is too far back. Resolves to whether they are all here. */
+export async function pageBack(timelines: Timelines, id: string, toSeq: number) {
+  for (let page = 0; page < MOST_PAGES && mustPageBack(timelines.get(id), toSeq); page++) await timelines.loadOlder(id);
+  return (timelines.get(id)?.oldestSeq ?? Infinity) <= toSeq;
 }
 
 /** While the user is `looking`, keeps a conversation caught up and read, and tells where they had left off. */
@@ -47,13 +53,9 @@ export function useUnread(conversationId: string, looking: boolean) {
   const seeking = gaveUpOn !== leftOffAt && mustPageBack(timeline, leftOffAt);
   useEffect(() => {
     if (!seeking) return;
-    async function pageBack() {
-      for (let page = 0; page <= MOST_PAGES && mustPageBack(timelines.get(conversationId), leftOffAt); page++)
-        await timelines.loadOlder(conversationId);
-    }
     const giveUp = () => setGaveUpOn(leftOffAt);
     const timer = setTimeout(giveUp, PATIENCE_MS);
-    pageBack().catch(giveUp);
+    pageBack(timelines, conversationId, leftOffAt).catch(giveUp);
     return () => clearTimeout(timer);
   }, [seeking, leftOffAt, conversationId, timelines]);
 

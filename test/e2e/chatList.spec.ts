@@ -126,6 +126,7 @@ test('the divider moves to what came under another tab, or by a short or a long 
   await chatter(jo, crew, 21, 40);
   await openTab(page, 'Chat, 20 unread');
   await expectDividerAbove(page, 21);
+  await expect(jumpButton(page)).toHaveAccessibleName(/, 1\d new$/);
 
   for (const [from, to] of [
     [41, 60],
@@ -138,6 +139,38 @@ test('the divider moves to what came under another tab, or by a short or a long 
     await goOnline(page);
     await expectDividerAbove(page, from);
   }
+});
+
+test('a catch-up that lands after the chat has opened leaves the divider in view', async ({ phoneOf, world }) => {
+  const [crew, maya, jo] = await crewWithHistory(world, 20);
+  await chatter(jo, crew, 21, 22);
+  const page = await enterCrew(await phoneOf(maya), crew);
+  await page.waitForFunction(() => JSON.stringify(sessionStorage).includes('Line 21.'));
+  await goOffline(page);
+  await chatter(jo, crew, 23, 50);
+  let answer;
+  const answered = new Promise((resolve) => (answer = resolve));
+  await page.route(/\/changes/, (route) => answered.then(() => route.continue()));
+  await goOnline(page);
+
+  await openTab(page, 'Chat');
+  await expect(divider(page)).toBeInViewport();
+  answer();
+  await expectDividerAbove(page, 21);
+  await expect(jumpButton(page)).toHaveAccessibleName(/, 2\d new$/);
+});
+
+test('a tap on a quote goes to its message, pages back', async ({ phoneOf, world }) => {
+  const [crew, maya] = await crewOf(world, 'Maya');
+  const quoted = await chatter(maya, crew, 1, 20);
+  await chatter(maya, crew, 21, 130);
+  await maya.say(crew.id, 'As I said', { replyToId: quoted.id });
+  const page = await enterCrew(await phoneOf(maya), crew, 'Chat');
+  await row(list(page), 'Line 20.').click();
+  await expect(line(page, 21)).toBeInViewport(WHOLLY);
+  await expect(line(page, 19)).not.toBeInViewport();
+  await jumpButton(page).click();
+  await expect(message(page, 'As I said')).toBeInViewport(WHOLLY);
 });
 
 test('days are separated, and a person’s messages within five minutes share one heading', async ({
@@ -205,6 +238,9 @@ test('the list stays at its end as messages, reactions and the input bar grow', 
   await page.setViewportSize({ width: 390, height: 500 });
   await expect(message(page, '🔥 1')).toBeInViewport(WHOLLY);
   await expect(jumpButton(page)).toBeHidden();
+
+  await jo.say(crew.id, `${'Taller than the screen\n'.repeat(40)}example.com`);
+  await expect(list(page).getByRole('link')).toBeInViewport();
 });
 
 test('a reader who scrolled back is left there and told what is new, until they send', async ({ phoneOf, world }) => {

@@ -8,6 +8,8 @@ import { Icon, LinkedText, Txt } from '../common';
 import { useShowPerson } from '../people/PersonSheet';
 import { Quote } from './Quote';
 
+const FEW_EMOJI = /^(?:\p{Extended_Pictographic}|\p{Emoji_Modifier}|\u200d|\ufe0f){1,6}$/u;
+
 export function Bubble({ message, own }: { message: ShownMessage; own: boolean }) {
   const styles = useStyles();
   const identify = useIdentify();
@@ -18,7 +20,7 @@ export function Bubble({ message, own }: { message: ShownMessage; own: boolean }
   return (
     <View style={[styles.bubble, mentions.includes(userId) && styles.mentioned, own && styles.own]}>
       {!!replyToId && <Quote messageId={replyToId} onOrange={own} />}
-      <Txt tone={own ? 'ink' : 'text'}>
+      <Txt kind={FEW_EMOJI.test(body) ? 'hero' : 'body'} tone={own ? 'ink' : 'text'}>
         {splitMentions(body).map((part, at) =>
           'text' in part ? (
             <LinkedText key={at} text={part.text} />

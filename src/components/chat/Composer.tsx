@@ -5,8 +5,8 @@ import { StyleSheet, type TextInput, type TextInputKeyPressEvent } from 'react-n
 import { space } from '../../theme';
 import { mentionQuery, NO_DRAFT, retyped, toContent, withMention } from '../../utils/draft';
 import { ErrorText, Fact, RoundButton, Stack } from '../common';
+import { Attachments } from './Attachments';
 import { type Composing, useChatPlace } from './chatContext';
-import { GifButton } from './GifButton';
 import { GrowingInput } from './GrowingInput';
 import { MentionChoices } from './MentionChoices';
 import { Quote } from './Quote';
@@ -31,7 +31,7 @@ export function Composer({ composing, onDone }: Props) {
   const { conversationId } = useChatPlace();
   const editing = composing?.mode === 'edit';
   const [draft, setDraft] = useDraft(conversationId, composing);
-  const { sendText, sendPhotos, sendGif } = useSending(conversationId, composing, onDone);
+  const { sendText } = useSending(conversationId, composing, onDone);
   const input = useRef<TextInput>(null);
   const selectedFrom = useRef<number>(undefined);
   /** Set only until the field has moved its caret there. */
@@ -84,15 +84,7 @@ export function Composer({ composing, onDone }: Props) {
       )}
       {excess > 0 && <ErrorText text={t('chat.tooLong', { max: LIMITS.messageBody, excess })} />}
       <Stack row style={styles.controls}>
-        {!editing && (
-          <RoundButton
-            look="bare"
-            icon="image-outline"
-            label={t('chat.attachPhoto')}
-            onPress={() => void sendPhotos()}
-          />
-        )}
-        {!editing && <GifButton onPick={sendGif} />}
+        {!editing && <Attachments composing={composing} onSent={onDone} />}
         <GrowingInput
           ref={input}
           label={t('chat.message')}
@@ -123,7 +115,7 @@ export function Composer({ composing, onDone }: Props) {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: space.sm, paddingBottom: space.sm },
+  bar: { flexShrink: 1, paddingHorizontal: space.sm, paddingBottom: space.sm },
   above: { paddingLeft: space.sm },
   controls: { alignItems: 'flex-end' },
 });

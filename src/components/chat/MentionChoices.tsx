@@ -19,7 +19,7 @@ export function MentionChoices({ people, onPick }: { people: Mentionable[]; onPi
       : null;
 
   return (
-    <Card rows role="group" aria-label={t('chat.mention')}>
+    <Card rows role="group" aria-label={t('chat.mention')} style={styles.card}>
       <ScrollView keyboardShouldPersistTaps="always" style={styles.list}>
         {people.map((person) => (
           <ListRow
@@ -35,4 +35,4 @@ export function MentionChoices({ people, onPick }: { people: Mentionable[]; onPi
   );
 }
 
-const styles = StyleSheet.create({ list: { maxHeight: 3.5 * size.control.medium } });
+const styles = StyleSheet.create({ card: { flexShrink: 1 }, list: { maxHeight: 3.5 * size.control.medium } });

@@ -6,8 +6,8 @@ import { useBlocked } from '../../hooks/conversations';
 import { useOnlineAction } from '../../hooks/useOnlineAction';
 import type { ShownMessage } from '../../stores/writes/chat';
 import { space } from '../../theme';
-import { Parked, Stack } from '../common';
-import { useChatPlace } from './chatContext';
+import { DRAWN_AHEAD, Parked, Stack } from '../common';
+import { JumpContext, useChatPlace } from './chatContext';
 import { type ChatRow, toRows } from './chatRows';
 import { JumpToLatest } from './JumpToLatest';
 import { MessageRow } from './MessageRow';
@@ -52,25 +52,28 @@ export const MessageList = memo(function MessageList({ messages, firstUnreadId, 
 
   return (
     <Stack fill>
-      <Parked>
-        <FlashList
-          testID="messages"
-          data={rows}
-          renderItem={renderItem}
-          keyExtractor={idOf}
-          getItemType={typeOf}
-          maintainVisibleContentPosition={FROM_THE_BOTTOM}
-          ListHeaderComponent={View}
-          ListHeaderComponentStyle={styles.overhang}
-          onStartReached={hasOlder ? older.run : undefined}
-          onStartReachedThreshold={1}
-          keyboardDismissMode="interactive"
-          keyboardShouldPersistTaps="handled"
-          {...listProps}
-        />
-      </Parked>
+      <JumpContext value={jump}>
+        <Parked>
+          <FlashList
+            testID="messages"
+            data={rows}
+            drawDistance={DRAWN_AHEAD}
+            renderItem={renderItem}
+            keyExtractor={idOf}
+            getItemType={typeOf}
+            maintainVisibleContentPosition={FROM_THE_BOTTOM}
+            ListHeaderComponent={View}
+            ListHeaderComponentStyle={styles.overhang}
+            onStartReached={hasOlder ? older.run : undefined}
+            onStartReachedThreshold={1}
+            keyboardDismissMode="interactive"
+            keyboardShouldPersistTaps="handled"
+            {...listProps}
+          />
+        </Parked>
+      </JumpContext>
       {away && hasOlder && (older.busy || !!older.error) && <OlderState busy={older.busy} onRetry={older.run} />}
-      {away && <JumpToLatest count={unseen} onPress={jump} />}
+      {away && <JumpToLatest count={unseen} onPress={() => jump()} />}
     </Stack>
   );
 });

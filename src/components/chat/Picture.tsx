@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import { useAccount, useIdentify } from '../../hooks/contexts';
 import { useLive } from '../../hooks/useLive';
 import type { ShownMessage } from '../../stores/writes/chat';
@@ -11,6 +12,9 @@ import { Quote } from './Quote';
 
 const WIDEST = 220;
 const TALLEST = 280;
+// As width over height. What is beyond these is cropped until it is opened.
+const NARROWEST = 9 / 16;
+const FLATTEST = 3;
 
 /** A photo or a GIF, in a box that has its shape before it has loaded. */
 export function Picture({ message }: { message: ShownMessage }) {
@@ -21,15 +25,15 @@ export function Picture({ message }: { message: ShownMessage }) {
   const { name } = useIdentify()(senderId);
   const photoId = unsent?.message.photoId;
   const progress = useLive((live) => live.uploads[photoId ?? '']);
-  const shape = (message.mediaWidth ?? 1) / (message.mediaHeight ?? 1);
+  const shape = clamp((message.mediaWidth ?? 1) / (message.mediaHeight ?? 1), NARROWEST, FLATTEST);
   const width = Math.min(WIDEST, TALLEST * shape);
 
   return (
-    <Stack gap="xs">
+    <Stack gap="xs" style={{ width }}>
       {!!replyToId && <Quote messageId={replyToId} />}
       <Tap
         label={kind === 'gif' ? t('chat.gifOf', { title: body }) : t('chat.photoBy', { name })}
-        style={[styles.box, { width, height: width / shape }]}
+        style={[styles.box, { height: width / shape }]}
         onPress={() => path && navigation.navigate('Photo', { path })}
       >
         {!!path && <ServerImage path={path} style={StyleSheet.absoluteFill} />}

@@ -1,3 +1,4 @@
+import { createContext } from 'react';
 import { requiredContext } from '../../hooks/contexts';
 import type { ShownMessage } from '../../stores/writes/chat';
 
@@ -21,3 +22,6 @@ export interface ChatPlace {
 export const [ChatContext, useChatPlace] = requiredContext<ChatPlace & { compose: (composing: Composing) => void }>(
   'chat',
 );
+
+/** Moves the list to a message that it holds. Null outside the list. */
+export const JumpContext = createContext<((messageId: string) => void) | null>(null);

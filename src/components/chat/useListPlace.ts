@@ -9,6 +9,8 @@ const END = 'end';
 /** Within this many pixels of the end, a new message takes the reader along. */
 const NEAR_END = 80;
 const ROUNDING = 2;
+/** For a moment after it loads, the list scrolls by itself to where it first guessed that a row would be. */
+const SETTLES_MS = 150;
 
 const indexOf = (rows: readonly ChatRow[], id?: string) => rows.findIndex(({ message }) => message.id === id);
 
@@ -26,6 +28,7 @@ export function useListPlace(rows: ChatRow[], firstUnreadId?: string) {
   const list = useRef<FlashListRef<ChatRow>>(null);
   /** A message's id, or END. */
   const anchor = useRef<string | null>(END);
+  const settled = useRef(false);
   const lastOffset = useRef(0);
   const wasAway = useRef(false);
   const [openAt] = useState(() => indexOf(rows, firstUnreadId));
@@ -46,18 +49,27 @@ export function useListPlace(rows: ChatRow[], firstUnreadId?: string) {
     noteDistance(list.current.getChildContainerDimensions().height - list.current.getWindowSize().height - offset);
   }, [noteDistance]);
 
-  function jump() {
-    anchor.current = END;
-    hold();
-  }
+  const jump = useCallback(
+    (place = END) => {
+      anchor.current = place;
+      hold();
+    },
+    [hold],
+  );
 
-  const last = rows.at(-1)?.message;
-  const justSent = !!last?.unsent;
+  const [lastId, idBefore] = [rows.at(-1)?.message.id, rows.at(-2)?.message.id];
+  const justSent = !!rows.at(-1)?.message.unsent;
+  const formerLastId = useRef(lastId);
   useLayoutEffect(() => {
-    if (justSent || !wasAway.current) anchor.current = END;
-  }, [last?.id, justSent]);
+    if (lastId === formerLastId.current) return;
+    const cameAlone = idBefore === formerLastId.current;
+    formerLastId.current = lastId;
+    if (justSent || (cameAlone && !wasAway.current)) anchor.current = END;
+  }, [lastId, idBefore, justSent]);
   useLayoutEffect(() => {
-    if (firstUnreadId && !wasAway.current) anchor.current = firstUnreadId;
+    if (!firstUnreadId || wasAway.current) return;
+    anchor.current = firstUnreadId;
+    setSeenSeq(list.current?.props.data?.find(({ message }) => message.id === firstUnreadId)?.message.seq ?? 0);
   }, [firstUnreadId]);
 
   const listProps = useMemo(
@@ -67,10 +79,14 @@ export function useListPlace(rows: ChatRow[], firstUnreadId?: string) {
       onCommitLayoutEffect: hold,
       onContentSizeChange: hold,
       onLayout: hold,
+      onLoad: () => void setTimeout(() => requestAnimationFrame(() => (settled.current = true)), SETTLES_MS),
       onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
         const offset = nativeEvent.contentOffset.y;
         const end = nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height;
-        if (!list.current) return;
+        if (!list.current || !settled.current) {
+          lastOffset.current = offset;
+          return hold();
+        }
         if (anchor.current) {
           // Only the reader moves the list further from its anchor.
           const wanted = Math.min(end, offsetOf(list.current, anchor.current));
@@ -81,6 +97,7 @@ export function useListPlace(rows: ChatRow[], firstUnreadId?: string) {
         lastOffset.current = offset;
         noteDistance(end - offset);
       },
+      viewabilityConfig: { minimumViewTime: 0 },
       onViewableItemsChanged({ viewableItems }: { viewableItems: ViewToken<ChatRow | undefined>[] }) {
         setSeenSeq((seen) => Math.max(seen, ...viewableItems.map(({ item }) => item?.message.seq ?? 0)));
       },
