@@ -243,6 +243,17 @@ test('the list stays at its end as messages, reactions and the input bar grow', 
   await expect(list(page).getByRole('link')).toBeInViewport();
 });
 
+test('a few unread messages stay in view when the keyboard takes room', async ({ phoneOf, world }) => {
+  const [crew, maya, jo] = await crewWithHistory(world, 20);
+  await chatter(jo, crew, 21, 25);
+  const page = await enterCrew(await phoneOf(maya), crew, 'Chat');
+  await expect(divider(page)).toBeInViewport();
+  await scrollUntil(page, 0, () => line(page, 25).isVisible());
+  await page.setViewportSize({ width: 390, height: 450 });
+  await expect(divider(page)).not.toBeInViewport();
+  await expect(line(page, 25)).toBeInViewport(WHOLLY);
+});
+
 test('a reader who scrolled back is left there and told what is new, until they send', async ({ phoneOf, world }) => {
   const [crew, maya, jo] = await crewWithHistory(world, 40);
   const page = await enterCrew(await phoneOf(maya), crew, 'Chat');
@@ -280,6 +291,13 @@ test('the list keeps its place under another tab and under a pushed screen', asy
   await expect(line(page, 21)).toBeInViewport();
   await expect(jumpButton(page)).toHaveAccessibleName('Jump to latest, 2 new');
   expect(await heights()).toHaveLength(1);
+
+  await jumpButton(page).click();
+  await expect(jumpButton(page)).toBeHidden();
+  await button(page, 'Crew settings').click();
+  await chatter(jo, crew, 49, 70);
+  await goBack(page);
+  await expectDividerAbove(page, 49);
 });
 
 test('typing in the input bar renders nothing in the list', async ({ phoneOf, world }) => {

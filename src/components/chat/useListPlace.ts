@@ -36,7 +36,7 @@ export function useListPlace(rows: ChatRow[], firstUnreadId?: string) {
   const [seenSeq, setSeenSeq] = useState(rows.at(openAt)?.message.seq ?? 0);
 
   const noteDistance = useCallback((toEnd: number) => {
-    wasAway.current = anchor.current !== END && toEnd > NEAR_END;
+    wasAway.current = anchor.current !== END && toEnd > (anchor.current ? ROUNDING : NEAR_END);
     setAway(wasAway.current);
   }, []);
 
@@ -46,7 +46,8 @@ export function useListPlace(rows: ChatRow[], firstUnreadId?: string) {
     // The list's own scrollToEnd waits for a timer, and so shows a frame in the wrong place.
     if (offset === Infinity) return list.current.getNativeScrollRef()?.scrollToEnd({ animated: false });
     list.current.scrollToOffset({ offset, animated: false });
-    noteDistance(list.current.getChildContainerDimensions().height - list.current.getWindowSize().height - offset);
+    const content = list.current.getFirstItemOffset() + list.current.getChildContainerDimensions().height;
+    noteDistance(content - list.current.getWindowSize().height - offset);
   }, [noteDistance]);
 
   const jump = useCallback(
@@ -78,7 +79,11 @@ export function useListPlace(rows: ChatRow[], firstUnreadId?: string) {
       initialScrollIndex: openAt < 0 ? undefined : openAt,
       onCommitLayoutEffect: hold,
       onContentSizeChange: hold,
-      onLayout: hold,
+      onLayout() {
+        // The keyboard or a taller input bar must not cover an end that was in view.
+        if (settled.current && !wasAway.current) anchor.current = END;
+        hold();
+      },
       onLoad: () => void setTimeout(() => requestAnimationFrame(() => (settled.current = true)), SETTLES_MS),
       onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
         const offset = nativeEvent.contentOffset.y;
