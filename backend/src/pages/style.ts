@@ -38,7 +38,7 @@ code { padding: 4px 10px; border-radius: 6px; background: var(--field); color: v
   letter-spacing: .08em; white-space: nowrap; user-select: all }
 label { display: grid; gap: 8px; font-size: 15px; font-weight: 700 }
 label.tick { display: flex; align-items: center; gap: 12px; min-height: 44px; font-weight: 500 }
-input { min-height: 52px; padding: 0 16px; border: 1px solid var(--quiet); border-radius: 14px; background: var(--field);
+input { min-width: 0; min-height: 52px; padding: 0 16px; border: 1px solid var(--quiet); border-radius: 14px; background: var(--field);
   color: inherit; font: inherit; font-size: 17px }
 .tick input { flex: none; width: 24px; min-height: 24px; accent-color: #ff7a33 }
 footer { display: flex; flex-wrap: wrap; gap: 0 24px; border-top: 1px solid var(--line); font-size: 13px }
