@@ -7,9 +7,14 @@ const SAVE_AFTER_MS = 300;
 
 /** A list that is too long keeps its start. Anything else that is too large is not kept. */
 function fit(value: unknown): string | null {
-  const text = JSON.stringify(value) as string | undefined;
-  if (text && text.length <= ITEM_ROOM) return text;
-  return Array.isArray(value) && value.length > 1 ? fit(value.slice(0, value.length / 2)) : null;
+  const kept: string[] = [];
+  let room = ITEM_ROOM;
+  for (const item of Array.isArray(value) ? value : [value]) {
+    const text = JSON.stringify(item) as string | undefined;
+    if (!text || (room -= text.length + 1) < 0) break;
+    kept.push(text);
+  }
+  return Array.isArray(value) ? `[${kept.join()}]` : (kept[0] ?? null);
 }
 
 export async function removeKeys(storage: KeyValueStorage, matches: (key: string) => boolean) {

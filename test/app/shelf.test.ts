@@ -5,7 +5,7 @@ import { memoryStorage } from '../support/phone';
 test('the shelf stays within Android’s storage: a long list keeps its start, and the oldest copies go', async () => {
   const storage = memoryStorage();
   const shelf = await openShelf(storage, 'shelf:');
-  const list = Array.from({ length: 1000 }, (_, n) => `${n} ${'x'.repeat(1000)}`);
+  const list = Array.from({ length: 1000 }, (_, n) => String(n).padEnd(1197));
   for (const name of 'abcdef') shelf.put(name, list);
   await shelf.close();
 

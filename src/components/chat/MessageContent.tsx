@@ -1,4 +1,5 @@
 import type { ShownMessage } from '../../stores/writes/chat';
+import { Stack } from '../common';
 import { ChatRunCard } from '../runs/ChatRunCard';
 import { Bubble } from './Bubble';
 import { ChatRaceCard } from './ChatRaceCard';
@@ -9,6 +10,12 @@ export function MessageContent({ message, own }: { message: ShownMessage; own: b
     case 'text':
       return <Bubble message={message} own={own} />;
     case 'photo':
+      return (
+        <Stack gap="hair">
+          <Picture message={message} />
+          {!!message.body && <Bubble message={{ ...message, replyToId: null }} own={own} />}
+        </Stack>
+      );
     case 'gif':
       return <Picture message={message} />;
     case 'runCard':

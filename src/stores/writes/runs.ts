@@ -67,9 +67,10 @@ export function handleRun(parts: AccountParts, write: RunWrite): Handling<RunWri
           await call(api.setRsvp, { params, body: { status } });
           const onBoard = cache.peek(queries.board(crewId))?.find((run) => run.id === runId);
           if (onBoard && statusIn(onBoard, userId) === status) return;
-          // The event has not come, or another device's came after it.
+          // Either the event has not come, or another device's came after it. This one run tells which.
           patchRun(parts, crewId, runId, (run) => withRsvp(run, { userId, status }));
-          refreshRun(parts, crewId, runId);
+          const refresh = () => refreshRun(parts, crewId, runId);
+          call(api.getRun, { params }).then((run) => statusIn(run, userId) === status || refresh(), refresh);
         },
         replaces: (earlier) => earlier.kind === 'run.rsvp',
         onRefused: parts.warn,
