@@ -167,6 +167,8 @@ test('the run form shows errors beside fields, adds a spot without losing anythi
     startsAt: expect.stringContaining('T09:30'),
     spot: { lat: 37.52 },
   });
+  await openTab(page, 'Chat');
+  await expect(text(page, 'You posted a ride')).toBeVisible();
 });
 
 test('an edit and a cancellation reach the chat card and the Board live', async ({ phoneOf, world }) => {

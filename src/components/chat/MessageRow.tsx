@@ -16,6 +16,7 @@ import { MessageContent } from './MessageContent';
 import { Placeholder } from './Placeholder';
 import { Reactions } from './Reactions';
 import { RefusedMessage } from './RefusedMessage';
+import { useActivityOf } from './useActivityOf';
 
 interface Props {
   message: ShownMessage;
@@ -28,6 +29,7 @@ interface Props {
 
 export const MessageRow = memo(function MessageRow({ message, newDay, startsGroup, firstUnread, hidden }: Props) {
   const me = useMe();
+  const activityOf = useActivityOf();
   const showPerson = useShowPerson();
   const { senderId, kind, unsent } = message;
   const { name } = useIdentify()(senderId);
@@ -35,7 +37,7 @@ export const MessageRow = memo(function MessageRow({ message, newDay, startsGrou
   const onRight = senderId === me.id && !card;
   const headed = startsGroup || firstUnread;
   const byline = card
-    ? t(kind === 'runCard' ? 'chat.postedRun' : 'chat.sharedRace', {
+    ? t(kind === 'runCard' ? `chat.posted.${activityOf(message)}` : 'chat.sharedRace', {
         name: senderId === me.id ? t('common.you') : name,
       })
     : !onRight && name;
