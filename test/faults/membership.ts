@@ -1,22 +1,19 @@
+import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { api } from '@chatpace/contract';
-import { isPassing, offline } from '../../src/services/failure';
-import { createCall } from '../../src/services/http';
+import { callerOf } from '../support/caller';
 
 const TRIES = 1000;
 
 /** These can't wait in the outbox, so the person tries again until one of the servers answers. */
 async function insist(servers, person, endpoint, input) {
-  for (let tries = 1; ; tries++) {
-    try {
-      const { url } = servers[tries % servers.length];
-      if (!url) throw offline();
-      return await createCall(url, person.token)(endpoint, input);
-    } catch (error) {
-      if (!isPassing(error) || tries === TRIES) throw error;
-      await sleep(50);
-    }
+  for (let tries = 0; tries < TRIES; tries++) {
+    const { url } = servers[tries % servers.length];
+    const [{ value: answer }] = await Promise.allSettled([url && callerOf(url, person.token).attempt(endpoint, input)]);
+    if (answer && answer.status < 500) return assert.ifError(answer.code);
+    await sleep(50);
   }
+  assert.fail(`No server answered ${endpoint.path}`);
 }
 
 /** The owner removes the phone's user, who comes back a while later by the page, by the invite, or by one and then the other. */
