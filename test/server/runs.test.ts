@@ -131,6 +131,8 @@ test('an edit of the details keeps the lines added since it began, also on a ser
 
   await maya.call(api.updateRun, at(run, { details: 'Three.', detailsBefore: 'Two loops.', reach: 'later' }));
   expect(await allDetails()).toEqual(Array(2).fill('Three.\n\n— Maya: lights'));
+  const overfull = { details: 'x'.repeat(20_000), detailsBefore: 'Three.' };
+  expect((await maya.attempt(api.updateRun, at(run, overfull))).code).toBe('details_full');
   await maya.call(api.updateRun, at(run, { details: 'Three.', detailsBefore: 'Three.\n\n— Maya: lights' }));
   expect((await allDetails())[0]).toBe('Three.');
 });

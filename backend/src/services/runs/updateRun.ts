@@ -1,5 +1,6 @@
-import type { RunChanges } from '@chatpace/contract';
+import { LIMITS, type RunChanges } from '@chatpace/contract';
 import { atomically, type Context } from '../../core/context';
+import { Refusal } from '../../core/refusal';
 import type { RunTemplate } from '../../db/tables/runs';
 import { planReminders } from '../notifications/planReminders';
 import { noticeRunChange } from '../notifications/runNotices';
@@ -24,6 +25,7 @@ async function changeDate(
 ) {
   const added = linesAddedSince(detailsBefore ?? run.details, run.details);
   if (fields.details?.includes(added) === false) fields.details = `${fields.details}\n\n${added}`.trimStart();
+  if ((fields.details?.length ?? 0) > LIMITS.runDetails) throw new Refusal('details_full');
   await ctx.db
     .updateTable('runs')
     .set({ ...fields, startsAt })
