@@ -8,6 +8,14 @@ export const DisplayName = line(LIMITS.displayName).min(1);
 export const Units = z.enum(['km', 'mi']);
 export type Units = z.infer<typeof Units>;
 
+export const NOTIFY_TOGGLES = [
+  'notifyMessages',
+  'notifyMentions',
+  'notifyDms',
+  'notifyReminders',
+  'notifyRunChanges',
+] as const;
+
 const Choices = z.object({
   timeZone: ZoneName,
   /** False while the zone follows the device. */

@@ -1,4 +1,4 @@
-import { type MeChanges, Units, zoneLabel } from '@chatpace/contract';
+import { type MeChanges, NOTIFY_TOGGLES, Units, zoneLabel } from '@chatpace/contract';
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useStore } from 'zustand';
@@ -14,8 +14,6 @@ import { deviceZone } from '../../hooks/region';
 import { APPEARANCES } from '../../stores/gate';
 import { countUnsent } from '../../stores/writes';
 import { dotted } from '../../utils/dotted';
-
-const TOGGLES = ['notifyMessages', 'notifyMentions', 'notifyDms', 'notifyReminders', 'notifyRunChanges'] as const;
 
 export function ProfileScreen() {
   const navigation = useNavigation();
@@ -105,7 +103,7 @@ export function ProfileScreen() {
         </Section>
         <Section title={t('profile.notifications')}>
           <Card rows>
-            {TOGGLES.map((toggle) => (
+            {NOTIFY_TOGGLES.map((toggle) => (
               <SwitchRow
                 key={toggle}
                 title={t(`profile.${toggle}`)}

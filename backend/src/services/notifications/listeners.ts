@@ -1,12 +1,10 @@
-import type { MuteLevel } from '@chatpace/contract';
+import { type MuteLevel, NOTIFY_TOGGLES } from '@chatpace/contract';
 import { sql } from 'kysely';
 import type { Context } from '../../core/context';
 import { anyOf } from '../../db/expressions';
 
-const TOGGLES = ['notifyMessages', 'notifyMentions', 'notifyDms', 'notifyReminders', 'notifyRunChanges'] as const;
-
 /** Why someone would be notified, named after the toggle that they can turn it off with. */
-export type Occasion = (typeof TOGGLES)[number];
+export type Occasion = (typeof NOTIFY_TOGGLES)[number];
 
 /** Those who are in these conversations now, with their toggles and their strictest mute. A crew's mute covers its threads. */
 export const listenersIn = ({ db, clock }: Context, conversationIds: string[]) =>
@@ -14,7 +12,7 @@ export const listenersIn = ({ db, clock }: Context, conversationIds: string[]) =
     .selectFrom('conversationMembers')
     .innerJoin('conversations', 'conversations.id', 'conversationId')
     .innerJoin('users', 'users.id', 'conversationMembers.userId')
-    .select(['conversationId', 'conversationMembers.userId', ...TOGGLES])
+    .select(['conversationId', 'conversationMembers.userId', ...NOTIFY_TOGGLES])
     .select(
       sql<MuteLevel | null>`(
         select level from mutes
